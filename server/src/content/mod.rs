@@ -1,0 +1,1 @@
+//! The editor's tools: content files in, database rows out.

@@ -1,0 +1,1 @@
+//! HTML pages and e-mail bodies.
