@@ -1,0 +1,85 @@
+import { getBounds, toPathData, type Bounds, type Shape } from '@/lib/artwork/geometry/shape';
+import { clip, move } from '@/lib/artwork/geometry/transforms';
+
+/** `line` is stroked, `shade` is a translucent overlay, and the other roles are opaque fills. */
+export type Role = 'wall' | 'roof' | 'opening' | 'line' | 'shade' | 'accent' | 'foliage';
+export type Material = 'plaster' | 'stone' | 'sandstone' | 'brick' | 'timber';
+export type Foreground = 'field' | 'trail' | 'plaza' | 'water' | 'pool';
+
+export interface Layer {
+  role: Role;
+  shape: Shape;
+}
+
+export interface Drawing {
+  material: Material;
+  /** Set where the subject needs a particular foreground, such as water under a bridge. */
+  foreground?: Foreground;
+  /** Returns layers from back to front. Called on first use, not at import. */
+  draw: () => Layer[][];
+}
+
+export interface CompiledDrawing {
+  paths: { role: Role; data: string }[];
+  bounds: Bounds;
+}
+
+const LIT_FRACTION = 0.64;
+
+function defineRole(role: Role) {
+  return (...shapes: Shape[]): Layer[] => [{ role, shape: shapes.flat() }];
+}
+
+export const wall = defineRole('wall');
+export const roof = defineRole('roof');
+export const opening = defineRole('opening');
+export const line = defineRole('line');
+export const shade = defineRole('shade');
+export const accent = defineRole('accent');
+export const foliage = defineRole('foliage');
+
+/** Returns the right-hand side of each contour: drawings are lit from the left. */
+export function getShadedSide(shape: Shape): Shape {
+  return shape.flatMap((contour) => {
+    const { left, right, bottom, top } = getBounds([contour]);
+    const topEdge = getBounds([{ ...contour, points: contour.points.filter(([, y]) => y > top - 0.01) }]);
+    const bottomX = left + (right - left) * LIT_FRACTION;
+    const topX = topEdge.left + (topEdge.right - topEdge.left) * LIT_FRACTION;
+    return clip([contour], ([x, y]) => x - bottomX - ((topX - bottomX) * (y - bottom)) / (top - bottom));
+  });
+}
+
+/** Returns `layers` followed by one shade layer over the right-hand side of each of their contours. */
+export function addShade(...layers: Layer[][]): Layer[] {
+  return [...layers.flat(), ...shade(...layers.flat().map(({ shape }) => getShadedSide(shape)))];
+}
+
+export function moveLayers(layers: Layer[][], x: number, y: number, scale = 1): Layer[] {
+  return layers.flat().map(({ role, shape }) => ({ role, shape: move(shape, x, y, scale) }));
+}
+
+/** Draws non-overlapping copies of `layers` at each position, without adding layers. */
+export function copyLayers(layers: Layer[][], ...positions: [x: number, y: number, scale: number][]): Layer[] {
+  return layers
+    .flat()
+    .map(({ role, shape }) => ({ role, shape: positions.flatMap(([x, y, scale]) => move(shape, x, y, scale)) }));
+}
+
+const compiledDrawings = new WeakMap<Drawing['draw'], CompiledDrawing>();
+
+/** Builds and caches path data, merging consecutive layers of one role into one path. */
+export function compileDrawing(draw: Drawing['draw']): CompiledDrawing {
+  const cached = compiledDrawings.get(draw);
+  if (cached) return cached;
+
+  const layers = draw().flat();
+  const paths: CompiledDrawing['paths'] = [];
+  for (const { role, shape } of layers) {
+    const previous = paths.at(-1);
+    if (previous?.role === role) previous.data += toPathData(shape);
+    else paths.push({ role, data: toPathData(shape) });
+  }
+  const compiled = { paths, bounds: getBounds(layers.flatMap(({ shape }) => shape)) };
+  compiledDrawings.set(draw, compiled);
+  return compiled;
+}
