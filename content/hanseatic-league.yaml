@@ -644,9 +644,9 @@ places:
         торгівлю, і 1598 року Єлизавета I закрила Сталевий двір. Землю Любек, Бремен і Гамбург продали аж у 1850-х.
     lookFor:
       en: >-
-        Follow the riverside path through Steelyard Passage, under the railway, and find the plaque put up in 2005.
+        Follow the riverside path through Steelyard Passage, under the railway, and find the commemorative plaque.
       uk: >-
-        Пройдіть набережною крізь Стіл’ярд-пасаж під залізницею і знайдіть пам’ятну таблицю, встановлену 2005 року.
+        Пройдіть набережною крізь Стіл’ярд-пасаж під залізницею і знайдіть меморіальну дошку.
     access:
       asOf: '2025-06'
       note:
@@ -963,10 +963,10 @@ places:
       note:
         en: >-
           The castle was long credited to an archbishop of Lund in the 13th century. Some researchers argue for a royal
-          founder, and recent excavations suggest a date nearer 1300.
+          founder, and proposed dates differ by many decades.
         uk: >-
           Замок довго вважали спорудою лундського архієпископа XIII століття. Частина дослідників називає засновником
-          короля, а недавні розкопки вказують на час ближче до 1300 року.
+          короля, а запропоновані дати різняться на багато десятиліть.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Hammershus”'

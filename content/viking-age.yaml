@@ -224,14 +224,14 @@ places:
     lng: 10.25313
     role:
       en: >-
-        In 1880 the sons of the farmer at Gokstad dug into the “King’s Mound” and struck a ship. Blue clay had preserved
-        more than 23 metres of overlapping oak planks, with places for 32 oarsmen and shields along the sides. In a
-        timber chamber lay a powerfully built man in his forties, killed by blows to the legs, accompanied by twelve
-        horses, dogs and two peacocks. Here at last was the kind of vessel that made the age possible, seaworthy yet
-        shallow enough to run up a beach. In 1893 a replica sailed from Norway to America.
+        In the winter of 1879–1880 the sons of the farmer at Gokstad dug into the “King’s Mound” and struck a ship. Blue
+        clay had preserved more than 23 metres of overlapping oak planks, with places for 32 oarsmen and shields along
+        the sides. In a timber chamber lay a powerfully built man in his forties, killed by blows to the legs,
+        accompanied by twelve horses, dogs and two peacocks. Here at last was the kind of vessel that made the age
+        possible, seaworthy yet shallow enough to run up a beach. In 1893 a replica sailed from Norway to America.
       uk: >-
-        1880 року сини гокстадського фермера розкопали «Королівський курган» і натрапили на корабель. Синя глина
-        зберегла понад 23 метри дубової обшивки, набраної внапуск, місця для 32 веслярів і щити вздовж бортів. У
+        Узимку 1879–1880 років сини гокстадського фермера розкопали «Королівський курган» і натрапили на корабель. Синя
+        глина зберегла понад 23 метри дубової обшивки, набраної внапуск, місця для 32 веслярів і щити вздовж бортів. У
         дерев’яній камері лежав кремезний чоловік років сорока з лишком, який загинув від ран у ноги, а поряд були
         дванадцять коней, собаки та два павичі. Так нарешті побачили судно, що уможливило всю цю добу: придатне для
         відкритого моря, але з такою малою осадкою, що могло вийти просто на берег. 1893 року його копія допливла з
@@ -245,9 +245,9 @@ places:
         ближче.
     reconstruction:
       en: >-
-        The excavated mound was built up again in the 1920s and inaugurated in 1929.
+        The excavated mound was built up again in the 1920s.
       uk: >-
-        Розкопаний курган наново насипали в 1920-х роках і відкрили 1929-го.
+        Розкопаний курган наново насипали в 1920-х роках.
     access:
       asOf: '2025-06'
       note:
