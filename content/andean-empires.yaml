@@ -441,7 +441,7 @@ places:
           Куелап за традицією називають фортецею, проте багато археологів вважає його священним і житловим осередком,
           мури якого мали тримати платформу й справляти враження.
     access:
-      asOf: '2024-01'
+      asOf: '2023-08'
       note:
         en: >-
           Part of the outer wall collapsed in April 2022. The site reopened in August 2023 with a restricted route and a

@@ -63,7 +63,7 @@ chapters:
     title: { en: Circles and tombs of the far isles, uk: Кола й гробниці далеких островів }
     summary:
       en: >-
-        Farming reaches Britain and Ireland last, around 4000 BCE. A thousand years later, ideas and even stones are
+        Farming reaches Britain and Ireland late, around 4000 BCE. A thousand years later, ideas and even stones are
         travelling between Orkney, the Boyne and Salisbury Plain.
       uk: >-
         До Британії та Ірландії рільництво приходить пізно, близько 4000 року до н. е. Через тисячу років між Оркнеями,
@@ -273,10 +273,11 @@ places:
         на ньому такий самий, і так тривало понад тисячу років.
     lookFor:
       en: >-
-        Under the excavation shelters, notice the double walls: each household built its own, hard against the
-        neighbour’s.
+        See the replica rooms by the entrance, then notice the double walls in the excavation itself: each household
+        built its own, hard against the neighbour’s.
       uk: >-
-        Під накриттям розкопу зверніть увагу на подвійні стіни: кожна родина ставила власну впритул до сусідської.
+        Огляньте відтворені кімнати біля входу, а в самому розкопі зверніть увагу на подвійні стіни: кожна родина
+        ставила власну впритул до сусідської.
     uncertainty:
       level: disputed
       note:
@@ -326,15 +327,11 @@ places:
         мур, який перенесли далі, коли село розрослося, а отже, тут ухвалювали рішення, обов’язкові для всіх.
     lookFor:
       en: >-
-        The long ribbon of stone climbing the hill, once taken for the main street, is the earlier village wall.
+        Pass the five replica houses at the foot of the hill and find the earlier village wall, a ribbon of stone once
+        taken for the main street.
       uk: >-
-        Довга кам’яна смуга на схилі, яку колись мали за головну вулицю, насправді є давнішим муром поселення.
-    reconstruction:
-      en: >-
-        The five complete houses at the foot of the hill are replicas built in the 1990s. The foundations on the slope
-        are original.
-      uk: >-
-        П’ять цілих хатин біля підніжжя є реконструкціями 1990-х років. Підмурки на схилі автентичні.
+        Проминувши п’ять відтворених хатин біля підніжжя, знайдіть давніший мур поселення: цю кам’яну смугу колись мали
+        за головну вулицю.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Choirokoitia”'
@@ -623,7 +620,7 @@ places:
         polished axes of Alpine jade and green beads from Spain. The rows may have grown gradually, each stone added by
         a family or for an occasion, so that the gathering and hauling mattered as much as the result.
       uk: >-
-        У Південній Бретані поставлений сторч камінь розмножили. У Менеку їх понад тисяча: одинадцять рядів тягнуться
+        У Південній Бретані менгіри ставили вже цілими полями. У Менеку їх понад тисяча: одинадцять рядів тягнуться
         приблизно на кілометр, а інші групи продовжують цю лінію ще на три. Це узбережжя було незвично багатим і, що
         рідкість, зберегло сліди могутніх осіб: велетенські кургани поблизу вкривають поодинокі поховання зі шліфованими
         сокирами з альпійського жадеїту й зеленим намистом з Іспанії. Можливо, ряди росли поступово, і кожен камінь
