@@ -1,5 +1,6 @@
 import { getBounds, toPathData, type Bounds, type Shape } from '@/lib/artwork/geometry/shape';
-import { clip, move } from '@/lib/artwork/geometry/transforms';
+import { clip, mapPoints, move } from '@/lib/artwork/geometry/transforms';
+import type { PlaceKind } from '@/lib/types';
 
 /** `line` is stroked, `shade` is a translucent overlay, and the other roles are opaque fills. */
 export type Role = 'wall' | 'roof' | 'opening' | 'line' | 'shade' | 'accent' | 'foliage';
@@ -18,6 +19,9 @@ export interface Drawing {
   /** Returns layers from back to front. Called on first use, not at import. */
   draw: () => Layer[][];
 }
+
+export type Variants = [Drawing, ...Drawing[]];
+export type DrawingsByKind = Partial<Record<PlaceKind, Variants>>;
 
 export interface CompiledDrawing {
   paths: { role: Role; data: string }[];
@@ -63,6 +67,17 @@ export function copyLayers(layers: Layer[][], ...positions: [x: number, y: numbe
   return layers
     .flat()
     .map(({ role, shape }) => ({ role, shape: positions.flatMap(([x, y, scale]) => move(shape, x, y, scale)) }));
+}
+
+/** Wraps a flat facade, whose x runs from -90 to 90 degrees, around a cylinder seen from below. */
+export function wrapLayers(layers: Layer[][], radius: number): Layer[] {
+  return layers.flat().map(({ role, shape }) => ({
+    role,
+    shape: mapPoints(shape, ([degrees, y]) => {
+      const angle = (degrees * Math.PI) / 180;
+      return [radius * Math.sin(angle), y * (0.86 + 0.18 * Math.cos(angle))];
+    }),
+  }));
 }
 
 const compiledDrawings = new WeakMap<Drawing['draw'], CompiledDrawing>();

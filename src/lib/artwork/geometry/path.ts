@@ -48,3 +48,11 @@ export function path(data: string): Shape {
     return { points, isClosed: subpath.includes('Z') };
   });
 }
+
+/** Closes each subpath of `data`, the right half of an outline, with its reflection in the centre line. */
+export function symmetricPath(data: string): Shape {
+  return path(data).map(({ points }) => ({
+    points: [...points, ...points.map(([x, y]): Point => [-x, y]).reverse()],
+    isClosed: true,
+  }));
+}

@@ -4,6 +4,8 @@ export type Point = readonly [x: number, y: number];
 export interface Contour {
   points: readonly Point[];
   isClosed: boolean;
+  /** Cuts a see-through gap in the contour around it. */
+  isHole?: boolean;
 }
 
 /** Curves are flattened to points, so transforming, clipping and measuring are plain array operations. */
@@ -47,11 +49,11 @@ function formatPoint([x, y]: Point): string {
   return `${Math.round(x * 100) / 100} ${Math.round(-y * 100) / 100}`;
 }
 
-/** Serializes to SVG coordinates. Closed contours share one winding, so overlaps fill as a union without holes. */
+/** Serializes to SVG coordinates. Solid contours share one winding, so overlaps fill as a union; holes have the other. */
 export function toPathData(shape: Shape): string {
   return shape
-    .map(({ points, isClosed }) => {
-      const ordered = isClosed && getSignedArea(points) < 0 ? [...points].reverse() : points;
+    .map(({ points, isClosed, isHole }) => {
+      const ordered = isClosed && getSignedArea(points) * (isHole ? -1 : 1) < 0 ? [...points].reverse() : points;
       return `M${ordered.map(formatPoint).join(' ')}${isClosed ? 'Z' : ''}`;
     })
     .join('');

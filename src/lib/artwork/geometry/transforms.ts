@@ -1,7 +1,7 @@
 import type { Point, Shape } from '@/lib/artwork/geometry/shape';
 
 export function mapPoints(shape: Shape, transform: (point: Point) => Point): Shape {
-  return shape.map(({ points, isClosed }) => ({ points: points.map(transform), isClosed }));
+  return shape.map((contour) => ({ ...contour, points: contour.points.map(transform) }));
 }
 
 /** Scales `shape` about the origin, then moves the origin to (`x`, `y`). */
@@ -50,4 +50,9 @@ export function clip(shape: Shape, getDistance: (point: Point) => number): Shape
     });
     return clipped.length > 2 ? [{ points: clipped, isClosed: true }] : [];
   });
+}
+
+/** Cuts `holes` out of `shape`. Each hole must lie inside exactly one contour. */
+export function subtract(shape: Shape, ...holes: Shape[]): Shape {
+  return [...shape, ...holes.flat().map((contour) => ({ ...contour, isHole: true }))];
 }

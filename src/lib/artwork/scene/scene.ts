@@ -1,4 +1,4 @@
-import { getCover, getDrawing } from '@/lib/artwork/catalog';
+import { COVERS, getDrawing } from '@/lib/artwork/catalog';
 import { compileDrawing, getShadedSide } from '@/lib/artwork/drawing';
 import { generate } from '@/lib/artwork/geometry/transforms';
 import type { ColorScheme, Graphic, GraphicPath } from '@/lib/artwork/graphic';
@@ -37,7 +37,7 @@ function paintTrees(species: TreeSpecies, clearance: number, palette: Palette, r
 
 export function createScene({ place, hue }: SceneOptions, scheme: ColorScheme): Graphic {
   const random = createRandom(`scene:${place.id}`);
-  const cover = getCover(place.id);
+  const cover = COVERS.get(place.id);
   const drawing = getDrawing(place);
   const backdrop = place.backdrop in BACKDROP_PAINTERS ? place.backdrop : 'hills';
   const setting = cover?.setting ?? createSetting(drawing, backdrop, random);
