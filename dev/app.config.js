@@ -1,0 +1,9 @@
+const { createAppConfig } = require('../app.config');
+
+const config = createAppConfig();
+
+module.exports = {
+  ...config,
+  platforms: [...config.platforms, 'web'],
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+};
