@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+import { trackAppActivity } from './app-activity';
+import { trackOfflineContent } from './content/track-offline-content';
+import { trackPremiumAccess } from './premium-access';
+import type { Services } from './services';
+import { trackSession } from './session-lifecycle';
+
+/** Screens wait for `isStarted`, so that none of them renders or fetches as a guest before the session is restored. */
+export const useAppStatus = create(() => ({ isStarted: false }));
+
+/** Starts everything that runs outside screens. Returns the function that stops it. */
+export function startApp(services: Services): () => void {
+  const stoppers = [
+    trackAppActivity(),
+    trackSession(services),
+    trackPremiumAccess(),
+    trackOfflineContent(services.files),
+  ];
+  useAppStatus.setState({ isStarted: true });
+  return () => {
+    useAppStatus.setState({ isStarted: false });
+    stoppers.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { createPersistOptions } from './storage';
+
+export interface Download {
+  collectionId: string;
+  totalBytes: number;
+  downloadedBytes: number;
+}
+
+/** The collections that the user asked to keep on the device. */
+export const useDownloads = create<{ downloads: Download[] }>()(
+  persist(() => ({ downloads: [] as Download[] }), createPersistOptions('downloads')),
+);
+
+/** `totalBytes` is 0 while the collection itself has not been fetched. */
+export function getDownloadedFraction({ downloadedBytes, totalBytes }: Download): number {
+  return totalBytes > 0 ? downloadedBytes / totalBytes : 0;
+}
+
+export function isDownloadComplete(download: Download): boolean {
+  return getDownloadedFraction(download) >= 1;
+}
+
+export function sumDownloadedBytes(downloads: Download[]): number {
+  return downloads.reduce((sum, download) => sum + download.downloadedBytes, 0);
+}
+
+export function hasDownload(collectionId: string): boolean {
+  return useDownloads.getState().downloads.some((download) => download.collectionId === collectionId);
+}
+
+export function addDownload(collectionId: string, totalBytes: number): void {
+  if (hasDownload(collectionId)) return;
+  useDownloads.setState(({ downloads }) => ({
+    downloads: [...downloads, { collectionId, totalBytes, downloadedBytes: 0 }],
+  }));
+}
+
+export function updateDownload(update: Download): void {
+  useDownloads.setState(({ downloads }) => ({
+    downloads: downloads.map((download) => (download.collectionId === update.collectionId ? update : download)),
+  }));
+}
+
+export function removeDownload(collectionId: string): void {
+  useDownloads.setState(({ downloads }) => ({
+    downloads: downloads.filter((download) => download.collectionId !== collectionId),
+  }));
+}
