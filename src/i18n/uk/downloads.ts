@@ -1,0 +1,22 @@
+import type { downloads as english } from '../en/downloads';
+import type { UkrainianMessages } from '../ukrainian-messages';
+
+export const downloads: UkrainianMessages<typeof english> = {
+  title: 'Завантаження',
+  notStarted: 'Завантажити подорож',
+  offerTitle: 'Візьміть цю подорож офлайн',
+  offerMessage: 'Усі тексти й фото залишаться на телефоні, тож читати можна без зв’язку.',
+  start: 'Завантажити',
+  inProgress: 'Завантажується',
+  waiting: 'Чекаємо на зв’язок',
+  waitingMessage: 'Завантаження продовжиться саме, щойно з’явиться зв’язок.',
+  progress: '{{downloaded}} з {{total}}',
+  complete: 'Доступно офлайн',
+  completeMessage: 'Усі тексти й фото цієї подорожі є на телефоні.',
+  remove: 'Видалити завантаження',
+  removeNamed: 'Видалити завантаження: {{title}}',
+  cancel: 'Скасувати завантаження',
+  locked: 'Недоступно до поновлення Premium',
+  total: '{{size}} на цьому телефоні',
+  emptyTitle: 'Завантажте подорож, щоб читати її без зв’язку.',
+};

@@ -1,0 +1,32 @@
+import type { errors as english } from '../en/errors';
+import type { UkrainianMessages } from '../ukrainian-messages';
+
+export const errors: UkrainianMessages<typeof english> = {
+  unreachable: 'Немає з’єднання. Перевірте зв’язок і спробуйте ще раз.',
+  internal: 'Щось пішло не так. Спробуйте ще раз.',
+  unavailable: 'Vikha зараз недоступна. Спробуйте за хвилину.',
+  request_timeout: 'Це тривало надто довго. Спробуйте ще раз.',
+  rate_limited: 'Забагато спроб. Трохи зачекайте й спробуйте ще раз.',
+  invalid_request: 'Сервер не зміг це прийняти.',
+  method_not_allowed: 'Щоб зробити це, оновіть застосунок.',
+  payload_too_large: 'Це завелике, щоб надіслати.',
+  unauthorized: 'Увійдіть ще раз.',
+  premium_required: 'Для цього потрібен Premium.',
+  not_found: 'Цього більше не існує.',
+  place_not_found: 'Цього місця вже немає в каталозі.',
+  version_conflict: 'Це змінили на іншому пристрої, тож залишилася та версія.',
+  visit_deleted: 'Цей візит видалили на іншому пристрої.',
+  date_in_future: 'Дата не може бути в майбутньому',
+  date_too_early: 'Дата не може бути раніша за 1900 рік',
+  note_too_long: 'Нотатка може мати щонайбільше 1000 знаків',
+  visit_limit_reached: 'Ваш паспорт заповнено. Видаліть якийсь візит, щоб додати новий.',
+  photo_invalid: 'Не вдалося прочитати це фото.',
+  photo_too_large: 'Це фото завелике.',
+  photo_quota_reached: 'Сховище фото заповнене. Видаліть якесь фото, щоб додати нове.',
+  invalid_email: 'Введіть адресу на зразок name@example.com',
+  link_invalid: 'Це посилання вже використано, або його термін дії минув.',
+  code_invalid: 'Код неправильний, або його термін дії минув.',
+  too_many_attempts: 'Забагато неправильних кодів. Надішліть новий лист.',
+  receipt_invalid: 'Магазин не підтвердив цю покупку.',
+  subscription_in_use: 'Ця підписка належить іншому обліковому запису Vikha.',
+};
