@@ -7,7 +7,7 @@ mod document;
 mod export;
 mod files;
 mod formats;
-mod hash;
+pub(crate) mod hash;
 pub mod image_codec;
 mod images;
 mod load;

@@ -1,0 +1,59 @@
+//! Authentication of requests. `CurrentUser` requires a session; `Option<CurrentUser>` also admits guests.
+
+use axum::extract::{FromRequestParts, OptionalFromRequestParts};
+use axum::http::header;
+use axum::http::request::Parts;
+use axum_extra::headers::authorization::Bearer;
+use axum_extra::headers::{Authorization, HeaderMapExt};
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+
+/// Carries what the most frequent requests need, so that authentication is their only query.
+pub struct CurrentUser {
+    pub id: Uuid,
+    pub session_id: Uuid,
+    pub has_premium: bool,
+    pub sync_version: i64,
+}
+
+impl CurrentUser {
+    pub async fn from_session(state: &AppState, session_id: Uuid) -> ApiResult<Self> {
+        sqlx::query_as!(
+            CurrentUser,
+            r#"SELECT users.id, sessions.id AS session_id, sync_version,
+                   EXISTS (
+                       SELECT FROM entitlements WHERE user_id = users.id AND grants_premium(entitlements)
+                   ) AS "has_premium!"
+               FROM sessions JOIN users ON users.id = sessions.user_id
+               WHERE sessions.id = $1 AND sessions.expires_at > now()"#,
+            session_id,
+        )
+        .fetch_optional(&state.pool)
+        .await?
+        .ok_or_else(ApiError::unauthorized)
+    }
+}
+
+impl FromRequestParts<AppState> for CurrentUser {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let bearer = parts.headers.typed_get::<Authorization<Bearer>>().ok_or_else(ApiError::unauthorized)?;
+        let claims = state.session_keys.decode_token(bearer.token())?;
+        Self::from_session(state, claims.session_id).await
+    }
+}
+
+impl OptionalFromRequestParts<AppState> for CurrentUser {
+    type Rejection = ApiError;
+
+    /// A bad token is rejected, so that a subscriber whose session ended is not silently shown locked content.
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Option<Self>> {
+        if !parts.headers.contains_key(header::AUTHORIZATION) {
+            return Ok(None);
+        }
+        <Self as FromRequestParts<AppState>>::from_request_parts(parts, state).await.map(Some)
+    }
+}

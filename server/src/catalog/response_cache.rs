@@ -1,0 +1,112 @@
+//! Serialized and compressed response bodies. Each is built by the first request that needs it, so a new snapshot is
+//! ready at once and holds only the bodies that clients ask for.
+
+use std::convert::Infallible;
+
+use axum::body::Body;
+use axum::extract::FromRequestParts;
+use axum::http::request::Parts;
+use axum::http::{HeaderValue, StatusCode, header};
+use axum::response::{IntoResponse, Response};
+use bytes::Bytes;
+use serde::Serialize;
+use tokio::sync::{OnceCell, Semaphore};
+
+use super::access::Access;
+use super::encoding::Encoding;
+use crate::blocking::run_blocking;
+use crate::content::hash::compute_hash;
+use crate::error::{ApiError, ApiResult};
+
+/// Bounds the compressors' memory when many bodies are requested right after a reload.
+static BUILD_PERMITS: Semaphore = Semaphore::const_new(2);
+
+/// The request headers that select a representation.
+pub struct Negotiation {
+    encoding: Encoding,
+    if_none_match: Option<HeaderValue>,
+}
+
+impl<S: Sync> FromRequestParts<S> for Negotiation {
+    type Rejection = Infallible;
+
+    async fn from_request_parts(parts: &mut Parts, _: &S) -> Result<Self, Infallible> {
+        let if_none_match = parts.headers.get(header::IF_NONE_MATCH).cloned();
+        Ok(Self { encoding: Encoding::from_headers(&parts.headers), if_none_match })
+    }
+}
+
+impl Negotiation {
+    /// Whether the client already has the content with this hash.
+    pub fn matches_hash(&self, hash: &str) -> bool {
+        self.if_none_match.as_ref().and_then(|value| value.to_str().ok()).is_some_and(|etags| etags.contains(hash))
+    }
+}
+
+struct Representation {
+    hash: String,
+    etag: HeaderValue,
+    body: Bytes,
+}
+
+impl Representation {
+    fn new(value: &impl Serialize, encoding: Encoding) -> anyhow::Result<Self> {
+        let json = serde_json::to_vec(value)?;
+        // The hash covers only what this viewer receives, so it reveals nothing about locked text.
+        let hash = compute_hash(&json);
+        // Weak, because all codings of a body share it.
+        let etag = format!("W/\"{hash}\"").parse()?;
+        Ok(Self { hash, etag, body: encoding.encode_body(json)?.into_boxed_slice().into() })
+    }
+}
+
+/// The bodies of one resource, by access level and coding.
+#[derive(Default)]
+pub struct ResponseCache {
+    free: [OnceCell<Box<Representation>>; Encoding::COUNT],
+    premium: [OnceCell<Box<Representation>>; Encoding::COUNT],
+}
+
+impl ResponseCache {
+    /// Calls `build_value` only if the body for `access` in the negotiated coding is not cached yet.
+    pub async fn get_response<T: Serialize>(
+        &self,
+        access: Access,
+        negotiation: Negotiation,
+        build_value: impl FnOnce() -> T + Send + 'static,
+    ) -> ApiResult<Response> {
+        let encoding = negotiation.encoding;
+        let (cells, cache_control) = match access {
+            Access::Free => (&self.free, const { HeaderValue::from_static("no-cache") }),
+            Access::Premium => (&self.premium, const { HeaderValue::from_static("private, no-cache") }),
+        };
+        let representation = cells[encoding as usize]
+            .get_or_try_init(|| async move {
+                let result =
+                    run_blocking(&BUILD_PERMITS, move || Representation::new(&build_value(), encoding)).await?;
+                result.map(Box::new).map_err(ApiError::internal)
+            })
+            .await?;
+
+        let mut response = if negotiation.matches_hash(&representation.hash) {
+            StatusCode::NOT_MODIFIED.into_response()
+        } else {
+            build_json_response(representation.body.clone(), encoding)
+        };
+        let headers = response.headers_mut();
+        headers.insert(header::ETAG, representation.etag.clone());
+        headers.insert(header::CACHE_CONTROL, cache_control);
+        headers.insert(header::VARY, const { HeaderValue::from_static("accept-encoding, authorization") });
+        Ok(response)
+    }
+}
+
+fn build_json_response(body: Bytes, encoding: Encoding) -> Response {
+    let mut response = Response::new(Body::from(body));
+    let headers = response.headers_mut();
+    headers.insert(header::CONTENT_TYPE, const { HeaderValue::from_static("application/json") });
+    if let Some(content_encoding) = encoding.to_header_value() {
+        headers.insert(header::CONTENT_ENCODING, content_encoding);
+    }
+    response
+}
