@@ -20,7 +20,7 @@ intro:
     річкових купців, які спалювали небіжчиків і насипали над ними кургани, вже запрошували мозаїстів із Константинополя
     та збирали бібліотеки. Чому це сталося так швидко і що вціліло після монголів? Русь будувалася з дерева, і майже все
     це зникло. Лишилися вали, печери та кілька десятків мурованих храмів, часто невпізнанних під пізнішими шатами. Ця
-    подорож читає їх разом із літописами: від язичницьких могил до Ярославової столиці, на північ, до її суперника
+    подорож веде до них із літописом у руках: від язичницьких могил до Ярославової столиці, на північ, до її суперника
     Чернігова, і на захід, до королівства, яке пережило падіння Києва на ціле століття.
 chapters:
   - id: from-mounds-to-baptism
@@ -31,7 +31,7 @@ chapters:
         takes the emperor’s sister and the emperor’s faith.
       uk: >-
         Скандинавські дружини та слов’янські громади творять державу на річковому шляху до Константинополя. А тоді
-        Володимир бере за дружину імператорову сестру і приймає імператорову віру.
+        Володимир одружується із сестрою імператора і приймає його віру.
     places:
       - askolds-grave-kyiv
       - black-grave-chernihiv
@@ -267,10 +267,11 @@ places:
     role:
       en: >-
         This Greek city was already some fourteen centuries old, and Byzantium’s chief outpost north of the Black Sea,
-        when Volodymyr of Kyiv besieged it. The chronicle says that a man named Anastas shot an arrow into his camp with
-        a message telling him where to cut the water pipes. Volodymyr’s price for returning the city was Anna, sister of
-        Emperor Basil II, who badly needed Rus’ troops against a rebellion. The emperor’s price was baptism. The prince
-        went home with a bride born in the purple, priests, the relics of Saint Clement and four bronze horses.
+        when Volodymyr of Kyiv besieged it. In the chronicle’s account, a man named Anastas shot an arrow into his camp
+        with a message telling him where to cut the water pipes. Volodymyr’s price for returning the city was Anna,
+        sister of Emperor Basil II, who badly needed Rus’ troops against a rebellion. The emperor’s price was baptism.
+        The prince went home with a bride born in the purple, priests, the relics of Saint Clement and four bronze
+        horses.
       uk: >-
         Цьому грецькому місту, головному форпосту Візантії на північ від Чорного моря, було вже близько чотирнадцяти
         століть, коли його обложив Володимир Київський. За літописом, корсунянин Анастас пустив у його табір стрілу з
@@ -300,7 +301,7 @@ places:
           entering through Russia breaks Ukrainian law. The occupation authorities have built a large complex over part
           of the ancient suburb.
         uk: >-
-          Крим — територія України, яку Росія окупує з 2014 року: уряди застерігають від будь-яких поїздок, а в’їзд
+          Крим — територія України, окупована Росією від 2014 року: уряди застерігають від будь-яких поїздок, а в’їзд
           через Росію порушує українське законодавство. Окупаційна влада звела великий комплекс на частині давнього
           передмістя.
     sources:
@@ -334,11 +335,11 @@ places:
         Back from Korsun, Volodymyr sent for Greek masons and raised the first great masonry church in Rus’, assigning
         it a tenth of his revenues. In a town of log houses it had marble, mosaic floors and painted walls. Anastas, the
         man with the arrow, was put in charge, and both Volodymyr and Anna were buried inside. The church also saw the
-        end of the age it began. In December 1240, as Batu Khan’s army broke into the city, people crowded into its
-        upper storey with their belongings, and the chronicle says the walls fell under the weight.
+        end of the age it began. In December 1240, as Batu Khan’s army broke into the city, people climbed on to its
+        vaults with their belongings, and the chronicle says the walls fell under the weight.
       uk: >-
         Повернувшись із Корсуня, Володимир закликав грецьких майстрів, звів перший великий мурований храм Русі й віддав
-        на нього десятину своїх прибутків. Серед зрубного міста постала будівля з мармуром, мозаїчною підлогою та
+        на нього десятину своїх прибутків. Серед дерев’яного міста постала будівля з мармуром, мозаїчною підлогою та
         розписами. Опікуватися нею доручили тому самому Анастасові, який пустив стрілу; тут поховали і Володимира, і
         Анну. Церква побачила й кінець доби, яку розпочала. У грудні 1240 року, коли військо Батия вдерлося до міста,
         люди з пожитками збилися на її склепіннях, і, за літописом, стіни завалилися під їхньою вагою.
@@ -416,10 +417,11 @@ places:
       note:
         en: >-
           Russian missiles and drones strike Kyiv often and many governments advise against travel, so check opening
-          hours and take shelter during alerts.
+          hours and take shelter during alerts. A blast in June 2025 brought down part of the cornice of the main apse.
         uk: >-
           Росія часто б’є по Києву ракетами й дронами, і чимало урядів радять утриматися від поїздок, тож уточнюйте
-          години роботи, а під час тривоги йдіть в укриття.
+          години роботи, а під час тривоги йдіть в укриття. У червні 2025 року вибухова хвиля обвалила частину карниза
+          головної апсиди.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Kyiv: Saint-Sophia Cathedral and Related Monastic Buildings, Kyiv-Pechersk Lavra”'
@@ -451,8 +453,8 @@ places:
         Ilarion explained, the archangel’s greeting to Mary would be addressed to the city too. The gate decayed after
         the Mongol siege, was buried in earth in the 18th century, and was dug out again in 1832.
       uk: >-
-        Ярослав обвів місто, у кілька разів більше за батькове, земляним валом на дубових клітях завдовжки близько трьох
-        із половиною кілометрів. Парадний в’їзд дістав назву брами, крізь яку імператори з тріумфом вступали до
+        Ярослав обвів місто, у кілька разів більше за батькове, валом завдовжки близько трьох із половиною кілометрів,
+        насипаним на дубових клітях. Парадний в’їзд дістав назву брами, крізь яку імператори з тріумфом вступали до
         Константинополя. Над проїздом стояла церква Благовіщення, щоб, як пояснював проповідник Іларіон, архангелове
         вітання Марії стосувалося й міста. Після монгольської облоги ворота занепали, у XVIII столітті їх засипали
         землею, а 1832 року знову розкопали.
@@ -489,7 +491,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Golden_Gate_Kiev_2018_G1.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Golden_Gate_Kiev_2018_G1.jpg?width=1280
   - id: near-caves-kyiv-pechersk-lavra
-    title: { en: Near Caves of the Kyiv Pechersk Lavra, uk: Ближні печери Києво-Печерської лаври }
+    title: { en: Near Caves of the Lavra, uk: Ближні печери лаври }
     locality: { en: Kyiv, uk: Київ }
     date: { en: 11th century, uk: XI ст. }
     country: UA
@@ -503,8 +505,8 @@ places:
         fasting. Antonii, a man from Liubech who had taken his vows on Mount Athos, settled in a cave above the Dnipro
         around 1051. When disciples gathered, he withdrew to the next hill and dug again, beginning these passages.
         Under Abbot Feodosii the community adopted a rule from Constantinople, and it went on to supply bishops to all
-        Rus’. Among the dead venerated here are the physician Ahapit, the icon painter Alipii and Nestor, to whom
-        tradition gives the Primary Chronicle.
+        Rus’. Among the dead venerated here are the physician Ahapit, the icon painter Alipii and Nestor, the
+        traditional author of the Primary Chronicle.
       uk: >-
         Багато монастирів поставили князі сріблом і золотом, зауважує літопис, а цей постав сльозами й постом. Антоній,
         уродженець Любеча, пострижений на Афоні, оселився в печері над Дніпром близько 1051 року. Коли довкола зібралися
@@ -517,16 +519,16 @@ places:
       uk: >-
         Шукайте у стінах маленькі віконця, крізь які замурованим затворникам подавали хліб і воду.
     access:
-      asOf: '2025-12'
+      asOf: '2026-02'
       note:
         en: >-
           Russian missiles and drones strike Kyiv often and many governments advise against travel, so check opening
-          hours and take shelter during alerts. Entry to the caves has been restricted since 2023; ask the Lavra reserve
-          before you go.
+          hours and take shelter during alerts. Closed in 2023, the caves reopened in February 2026 for groups booked in
+          advance; ask the Lavra reserve before you go.
         uk: >-
           Росія часто б’є по Києву ракетами й дронами, і чимало урядів радять утриматися від поїздок, тож уточнюйте
-          години роботи, а під час тривоги йдіть в укриття. Доступ до печер обмежено з 2023 року; перед відвідинами
-          зверніться до заповідника.
+          години роботи, а під час тривоги йдіть в укриття. Печери, зачинені 2023 року, у лютому 2026-го відкрили для
+          груп за попереднім записом; перед відвідинами зверніться до заповідника.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Kyiv: Saint-Sophia Cathedral and Related Monastic Buildings, Kyiv-Pechersk Lavra”'
@@ -536,7 +538,7 @@ places:
         url: https://en.wikipedia.org/wiki/Near_Caves
     works: [primary-chronicle, franklin-shepard-1996]
   - id: saint-michaels-golden-domed-kyiv
-    title: { en: Saint Michael’s Golden-Domed Monastery, uk: Михайлівський Золотоверхий монастир }
+    title: { en: Saint Michael’s Monastery, uk: Михайлівський Золотоверхий монастир }
     locality: { en: Kyiv, uk: Київ }
     date: { en: 1108–1113, uk: 1108–1113 }
     country: UA
@@ -548,16 +550,17 @@ places:
       en: >-
         Yaroslav’s grandson Sviatopolk, baptised Michael, was remembered in Kyiv for profiteering in salt, and his death
         in 1113 set off a riot. He also left this church to his patron saint, by tradition the first in Rus’ with a
-        gilded dome. Its mosaics were slimmer and livelier than Saint Sophia’s, with apostles who turn to one another as
-        they walk. The Soviet authorities demolished it in the 1930s for a government centre that was never completed.
-        The Eucharist mosaic was moved to Saint Sophia; the figure of Saint Demetrius went to Moscow and has not come
-        back.
+        gilded dome, hence the name Golden-Domed. The figures in its mosaics are slimmer and livelier than Saint
+        Sophia’s, with apostles who turn to one another as they walk. The Soviet authorities demolished the church in
+        the 1930s for a government centre that was never completed. The Eucharist mosaic was moved to Saint Sophia; the
+        figure of Saint Demetrius went to Moscow and has not come back.
       uk: >-
-        Ярославового онука Святополка, у хрещенні Михаїла, кияни пам’ятали за спекуляцію сіллю, а його смерть 1113 року
+        Ярославів онук Святополк, у хрещенні Михаїл, запам’ятався киянам спекуляцією сіллю, а його смерть 1113 року
         спричинила повстання. Проте саме він звів своєму небесному покровителю цей храм, за переказом, перший на Русі з
-        позолоченою банею. Постаті на його мозаїках стрункіші й жвавіші за софійські: апостоли на ходу обертаються один
-        до одного. У 1930-х радянська влада знищила собор заради урядового центру, якого так і не добудувала. Мозаїку
-        «Євхаристія» перенесли до Софії, а «Дмитрія Солунського» вивезли до Москви й не повернули.
+        позолоченою банею, звідки й назва Золотоверхий. Постаті на його мозаїках стрункіші й жвавіші за софійські:
+        апостоли на ходу обертаються один до одного. У 1930-х радянська влада знищила собор заради урядового центру,
+        якого так і не добудувала. Мозаїку «Євхаристія» перенесли до Софії, а «Дмитрія Солунського» вивезли до Москви й
+        не повернули.
     lookFor:
       en: >-
         Stand at the bell tower and look down the avenue to Saint Sophia, where the rescued mosaics are kept.
@@ -602,13 +605,13 @@ places:
       en: >-
         Berestove was the princes’ country seat, where Volodymyr the Great died in 1015. A century later it had a large
         church tied to the family of Volodymyr Monomakh, whom the Kyivans called in after the riot of 1113 and who was
-        among the last to hold Rus’ together. His son Yurii Dolgorukiy fought for years to win Kyiv from his base in
+        among the last to hold Rus’ together. His son Yurii Dolhorukyi fought for years to win Kyiv from his base in
         distant Suzdal, died after a feast in 1157, and was buried here while the townspeople looted his palaces. Only
         the western end still stands. Metropolitan Petro Mohyla made it into a small church in the 1640s.
       uk: >-
         Берестове було заміською резиденцією князів; тут 1015 року помер Володимир Великий. Через століття в селі стояв
         великий храм, пов’язаний із родиною Володимира Мономаха, якого кияни закликали після повстання 1113 року і який
-        одним з останніх тримав Русь укупі. Його син Юрій Долгорукий роками добивався Києва з далекого Суздаля, помер
+        одним з останніх тримав Русь укупі. Його син Юрій Долгорукий роками домагався Києва з далекого Суздаля, помер
         після бенкету 1157 року й був похований тут, поки містяни грабували його двори. Від давньої будівлі вціліла
         тільки західна частина. У 1640-х митрополит Петро Могила перетворив її на невелику церкву.
     lookFor:
@@ -661,7 +664,7 @@ places:
         Ihor’s Campaign, was laid here in 1194. Behind the Baroque plaster the 12th-century building is almost intact,
         with some 800 square metres of fresco. In the 1880s the young Mikhail Vrubel added paintings of his own.
       uk: >-
-        На 1139 рік Київ уже став здобиччю, яку родичі силою відбирали один в одного. Того року його захопив
+        До 1139 року Київ уже став здобиччю, яку родичі силою відбирали один в одного. Того року його захопив
         чернігівський князь Всеволод Ольгович. Його рід зробив своєю опорою та усипальницею цей монастир на північних
         підступах, де війська ставали табором перед штурмом. 1194 року тут поховали Всеволодового сина Святослава, того
         сивого князя, що оплакує усобиці у «Слові о полку Ігоревім». Під бароковим тиньком майже повністю збереглася
@@ -698,17 +701,17 @@ places:
     role:
       en: >-
         For ten years Rus’ had two capitals. Mstyslav, prince of far-off Tmutorokan, defeated his brother Yaroslav at
-        Lystven in 1024, and the two divided the realm along the Dnipro. Mstyslav settled in Chernihiv and began a
-        cathedral fit for an equal. When he died after a hunt, around 1036, its walls stood as high as a man on
+        Lystven in 1024, and two years later they divided the realm along the Dnipro. Mstyslav settled in Chernihiv and
+        began a cathedral fit for an equal. When he died after a hunt, around 1036, its walls stood as high as a man on
         horseback could reach, the chronicler says, and he was buried within them. He left no heir, and Yaroslav took
-        everything. Finished in the following decades, the church rivals Saint Sophia as the oldest of Rus’ still
-        standing.
+        everything. Finished in the following decades, the church rivals Saint Sophia as the oldest still standing in
+        Rus’.
       uk: >-
         Десять років Русь мала дві столиці. Мстислав, князь далекої Тмуторокані, 1024 року розбив брата Ярослава під
-        Лиственом, і вони поділили державу по Дніпру. Мстислав осів у Чернігові й заклав собор, гідний рівноправного
-        володаря. Коли близько 1036 року він помер після ловів, стіни, каже літописець, сягали такої висоти, що вершник
-        діставав рукою; у них його й поховали. Спадкоємця він не лишив, і все перейшло до Ярослава. Добудований у
-        наступні десятиліття, храм змагається із Софією за звання найдавнішого з уцілілих на Русі.
+        Лиственом, а через два роки вони поділили державу по Дніпру. Мстислав осів у Чернігові й заклав собор, гідний
+        рівноправного володаря. Коли близько 1036 року він помер після ловів, стіни, каже літописець, сягали такої
+        висоти, що вершник діставав рукою; там князя й поховали. Спадкоємця він не лишив, і все перейшло до Ярослава.
+        Добудований у наступні десятиліття, храм змагається із Софією за звання найдавнішого з уцілілих на Русі.
     lookFor:
       en: >-
         Compare the two western towers: the left one held the 11th-century stair, while its twin and both spires were
@@ -742,16 +745,16 @@ places:
       en: >-
         Even a hermit could be caught up in princely quarrels. In 1069 Iziaslav of Kyiv regained his throne and turned
         on Antonii, founder of the Caves Monastery, whom he suspected of favouring his rival. Iziaslav’s brother
-        Sviatoslav of Chernihiv had the old monk fetched away by night. Antonii took a liking to the Boldyni Hills, the
-        chronicle says, and dug a cave there, close to a field of pagan burial mounds. Chernihiv thus gained a cave
-        monastery to match Kyiv’s. Some 350 metres of passages survive, although the tall underground chapels were
-        shaped many centuries later.
+        Sviatoslav of Chernihiv had the old monk fetched away by night. Antonii took a liking to the Boldyni Hills and
+        dug a cave there, close to a field of pagan burial mounds. Chernihiv thus gained a cave monastery to match
+        Kyiv’s. Some 350 metres of passages survive, although the tall underground chapels were shaped many centuries
+        later.
       uk: >-
         Навіть самітник не міг уникнути княжих чвар. 1069 року Ізяслав повернув собі київський стіл і розгнівався на
         засновника Печерського монастиря Антонія, запідозривши його у прихильності до суперника. Ізяславів брат,
-        чернігівський князь Святослав, звелів уночі вивезти старого ченця. Антоній, каже літопис, уподобав Болдині гори
-        й викопав там печеру, поруч із язичницькими курганами. Так Чернігів дістав печерний монастир до пари київському.
-        Збереглося близько 350 метрів ходів, хоча високі підземні церкви набули свого вигляду на багато століть пізніше.
+        чернігівський князь Святослав, звелів уночі вивезти старого ченця. Антоній уподобав Болдині гори й викопав там
+        печеру, поруч із язичницькими курганами. Так Чернігів дістав печерний монастир до пари київському. Збереглося
+        близько 350 метрів ходів, хоча високі підземні церкви набули свого вигляду на багато століть пізніше.
     lookFor:
       en: >-
         Stop at the little church of Saint Elijah by the entrance, a rare Rus’ church whose dome stands without any
@@ -843,7 +846,7 @@ places:
         покровительки торгівлі, здіймається до бані трьома ярусами арок, тож невелика споруда здається вежею. Вона
         підказує, куди прямувала архітектура Русі, коли 1239 року місто взяли монголи. Століттями цей задум ховався під
         бароковими добудовами, аж доки бомби Другої світової війни не розкололи храм. Реставратор Петро Барановський
-        дістався до руїни 1943 року, зрозумів, що таять розбиті стіни, і майже двадцять років складав їх докупи.
+        дістався до руїни 1943 року, зрозумів, що приховують розбиті стіни, і майже двадцять років складав їх докупи.
     lookFor:
       en: >-
         Step back until you can see the three tiers of arches rising to the drum, then come close for the brick lattice
@@ -891,15 +894,15 @@ places:
         the dead.
       uk: >-
         Мстислав Ізяславич, правнук Мономаха, збудував цей собор для Волині, а тоді вирушив здобувати Київ. 1169 року
-        коаліція його ж родичів вигнала його й пограбувала столицю; князь повернувся додому, і тут його поховали.
+        родичі спільним походом вигнали його й пограбували столицю; князь повернувся додому, і тут його поховали.
         Нащадки шукали щастя вже на заході. 1199 року його син Роман об’єднав Волинь із Галичем, створивши державу, яка
         продовжила історію Русі до XIV століття. Коли Романів син Данило повернувся після монгольського штурму 1241
         року, то, за літописом, не застав у місті нікого живого, а ця церква була повна мертвих.
     lookFor:
       en: >-
-        Follow the half-columns up the walls to the rounded gables, each of which expresses a vault behind it.
+        Follow the half-columns up the walls to the rounded gables, each of which is the end of a vault.
       uk: >-
-        Простежте, як півколони ведуть угору до півкруглих закомар, за кожною з яких стоїть склепіння.
+        Простежте, як півколони ведуть угору до півкруглих закомар, кожна з яких повторює обрис склепіння.
     reconstruction:
       en: >-
         The church lay partly collapsed for much of the 19th century. Its vaults, dome and façades were rebuilt in
@@ -939,11 +942,12 @@ places:
         passed to the Franciscans. Its walls carry centuries of scratched names and signs, the earliest of which help to
         date it.
       uk: >-
-        Княжий Галич розбагатів на солі та дністровській торгівлі й мав десятки храмів. Достояв лише цей. План у нього
-        православний, із чотирма стовпами й трьома апсидами, проте зведено його з тесаного білого вапняку, а портал міг
-        би належати абатству в Угорщині чи Польщі. Ці сусіди завжди були поруч: обидва посилали війська по Галич, коли
-        1205 року князь Роман загинув у бою, лишивши двох малих синів. Згодом храм перейшов до францисканців. На стінах
-        століттями видряпували імена та знаки, і найдавніші з них допомагають його датувати.
+        Княжий Галич розбагатів на солі та дністровській торгівлі й мав десятки храмів. Донині вцілів лише цей. План у
+        нього православний, із чотирма стовпами й трьома апсидами, проте зведено його з тесаного білого вапняку, а
+        портал міг би належати абатству в Угорщині чи Польщі. Ці сусіди завжди були поруч: обидві держави посилали
+        війська здобувати Галич після того, як 1205 року князь Роман загинув у бою, лишивши двох малих синів. Згодом
+        храм перейшов до францисканців. На стінах століттями видряпували імена та знаки, і найдавніші з них допомагають
+        його датувати.
     lookFor:
       en: >-
         Study the west portal, where one pair of slender columns appears to be tied in knots.
@@ -989,10 +993,10 @@ places:
         every page.
       uk: >-
         Дерев’яна архітектура Русі зникла, але тут вона лишила відбиток. Щоб стерегти шлях, яким через Карпати возили
-        сіль, теслі вбудували між пісковикові скелі фортецю з митницею, видовбавши паз або вруб для кожної колоди.
-        Дерево зотліло, а близько чотирьох тисяч слідів збереглося. Від 1971 року архітектор Михайло Рожко обміряв їх,
-        часто висячи на мотузці, і відтворив на папері стіни, вежі та п’ятиповерхове житло. Його креслення найкраще
-        показують, якими були твердині, що їх галицький літопис згадує чи не на кожній сторінці.
+        сіль, теслі вбудували між пісковиковими скелями фортецю з митницею, видовбавши паз або вруб для кожної колоди.
+        Дерево зотліло, а близько чотирьох тисяч слідів збереглося. Від 1971 року архітектор Михайло Рожко обмірював їх,
+        часто висячи на мотузці, і зрештою відтворив на папері стіни, вежі та п’ятиповерхове житло. Його креслення
+        найкраще показують, якими були твердині, що їх галицький літопис згадує чи не на кожній сторінці.
     lookFor:
       en: >-
         Follow the vertical grooves up the rock faces: each marks where a log wall met the stone, and how high it rose.
@@ -1029,7 +1033,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:%D0%93%D0%BE%D1%80%D0%BE%D0%B4%D0%B8%D1%89%D0%B5_%D0%BB%D1%96%D1%82%D0%BE%D0%BF%D0%B8%D1%81%D0%BD%D0%BE%D0%B3%D0%BE_%D0%BC%D1%96%D1%81%D1%82%D0%B0._%D0%A2%D1%83%D1%81%D1%82%D0%B0%D0%BD%D1%8C._Panorama.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/%D0%93%D0%BE%D1%80%D0%BE%D0%B4%D0%B8%D1%89%D0%B5_%D0%BB%D1%96%D1%82%D0%BE%D0%BF%D0%B8%D1%81%D0%BD%D0%BE%D0%B3%D0%BE_%D0%BC%D1%96%D1%81%D1%82%D0%B0._%D0%A2%D1%83%D1%81%D1%82%D0%B0%D0%BD%D1%8C._Panorama.jpg?width=1280
   - id: wysoka-gorka-chelm
-    title: { en: King Danylo’s Residence (Wysoka Górka), uk: Резиденція короля Данила (Висока Гірка) }
+    title: { en: King Danylo’s Residence, uk: Резиденція короля Данила }
     locality: { en: Chełm, uk: Холм }
     date: { en: 13th century, uk: XIII ст. }
     country: PL
@@ -1039,17 +1043,19 @@ places:
     lng: 23.47940
     role:
       en: >-
-        Danylo noticed this hill while hunting, his chronicler says, and made it his capital, Kholm. He invited Germans,
-        Poles and craftsmen fleeing the Mongols, and built a church with stained glass and a floor of copper and tin
-        that shone like a mirror. The town escaped the fate of Kyiv, yet Danylo still had to kneel before Batu Khan and
-        drink fermented mare’s milk. In 1253 he accepted a crown from the pope, hoping for a crusade that never came. He
-        was buried in Kholm in 1264. Polish archaeologists have uncovered his palace walls inside the mound.
+        Danylo noticed this hill, now called Wysoka Górka, while hunting, his chronicler says, and made it his capital,
+        Kholm. He invited Germans, Poles and craftsmen fleeing the Mongols, and built a church with stained glass and a
+        floor of copper and tin that shone like a mirror. The town escaped the fate of Kyiv, yet Danylo still had to
+        kneel before Batu Khan and drink fermented mare’s milk. In 1253 he accepted a crown from the pope, hoping for a
+        crusade that never came. He was buried in Kholm in 1264. Polish archaeologists have uncovered his palace walls
+        inside the mound.
       uk: >-
-        Данило, оповідає його літописець, нагледів цю гору на ловах і зробив її своєю столицею, Холмом. Він закликав
-        німців, поляків і ремісників, що тікали від монголів, та збудував церкву з вітражами й підлогою з міді та олова,
-        яка блищала, мов дзеркало. Місто уникло долі Києва, однак Данилові таки довелося стати на коліна перед Батиєм і
-        пити кумис. 1253 року він прийняв корону від папи, сподіваючись на хрестовий похід, якого не дочекався. 1264
-        року короля поховали в Холмі. У товщі пагорба польські археологи відкрили мури його палацу.
+        Данило, оповідає його літописець, нагледів цю гору, теперішню Високу Гірку, на ловах і зробив її своєю столицею,
+        Холмом. Він закликав німців, поляків і ремісників, що тікали від монголів, та збудував церкву з вітражами й
+        підлогою з міді та олова, яка блищала, мов дзеркало. Місто уникло долі Києва, однак Данилові таки довелося стати
+        на коліна перед Батиєм і пити кумис. 1253 року він прийняв корону від папи, сподіваючись на хрестовий похід,
+        якого не дочекався. 1264 року короля поховали в Холмі. У товщі пагорба польські археологи відкрили мури його
+        палацу.
     lookFor:
       en: >-
         From the mound, look across to the Baroque basilica, which stands on the site of the cathedral where Danylo was
@@ -1072,19 +1078,18 @@ places:
     lng: 24.03889
     role:
       en: >-
-        Lviv enters the record as a viewpoint: around 1256, the chronicle says, a fire at Kholm could be seen even from
-        here. Named after Danylo’s son Lev, the town beneath this hill became the chief seat of the kingdom of Rus’,
-        with Armenian and German quarters. The end came in 1340, when the last ruler, Yurii II, was poisoned. Within
-        weeks Casimir III of Poland had seized the timber castle and carried off its treasury, including two crowns. He
-        later rebuilt it in stone. Poland kept Halychyna and Lithuania took Volhynia, dividing the inheritance for the
-        next two centuries.
+        Lviv enters the chronicle in passing: around 1256 a fire at Kholm could be seen even from here. Named after
+        Danylo’s son Lev, the town beneath this hill became the chief seat of the kingdom of Rus’, with Armenian and
+        German quarters. The end came in 1340, when the last ruler, Yurii II, was poisoned. Within weeks Casimir III of
+        Poland had seized the timber castle and carried off its treasury, including two crowns. He later rebuilt it in
+        stone. Poland kept Halychyna and Lithuania took Volhynia, dividing the inheritance for the next two centuries.
       uk: >-
-        Львів з’являється в джерелах як місце, звідки дивляться: близько 1256 року, каже літопис, пожежу Холма було
-        видно навіть звідси. Назване на честь Данилового сина Лева, місто під цією горою стало головним осередком
-        Руського королівства, з вірменською та німецькою дільницями. Кінець настав 1340 року, коли отруїли останнього
-        володаря, Юрія II. За кілька тижнів польський король Казимир III захопив дерев’яний замок і вивіз скарбницю,
-        зокрема дві корони. Згодом він відбудував твердиню з каменю. Галичина дісталася Польщі, Волинь — Литві, і цей
-        поділ спадщини протривав два століття.
+        Уперше літопис згадує Львів мимохідь: близько 1256 року пожежу Холма було видно навіть звідси. Назване на честь
+        Данилового сина Лева, місто під цією горою стало головним осередком Руського королівства, з вірменською та
+        німецькою дільницями. Кінець настав 1340 року, коли отруїли останнього володаря, Юрія II. За кілька тижнів
+        польський король Казимир III захопив дерев’яний замок і вивіз скарбницю, зокрема дві корони. Згодом він
+        відбудував твердиню з каменю. Галичина дісталася Польщі, Волинь — Литві, і цей поділ спадщини зберігався два
+        століття.
     lookFor:
       en: >-
         Find the single stretch of wall below the summit, a remnant of the later Polish castle; the viewing mound above
