@@ -20,7 +20,7 @@ intro:
     й до кінця звали себе ромеями, тобто римлянами; Візантією їхню державу нарекли пізніші вчені. Правлячи з
     Константинополя, вони втратили пів світу, частину відвоювали і знову втрачали землі у війнах з арабами, турками та
     братами-християнами. Чому ж держава, яку так часто перемагали, протрималася так довго? Відповіді ховаються в мурах і
-    водосховищах, у монастирях і мозаїках, у мистецтві такому переконливому, що його наслідували навіть вороги. Подорож
+    цистернах, у монастирях і мозаїках, у мистецтві такому переконливому, що його наслідували навіть вороги. Подорож
     починається на столичному іподромі, а завершується на схилі над Спартою, де розпочав своє правління останній
     імператор.
 chapters:
@@ -227,7 +227,7 @@ places:
       en: >-
         In the far corner two marble heads of Medusa serve as column bases, one on its side and one upside down.
       uk: >-
-        У дальньому кутку за підмурки колон правлять дві мармурові голови Медузи: одна лежить боком, друга перевернута.
+        У дальньому кутку за бази колон правлять дві мармурові голови Медузи: одна лежить боком, друга перевернута.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Historic Areas of Istanbul”'
@@ -349,18 +349,18 @@ places:
     lng: 12.19639
     role:
       en: >-
-        Neither Justinian nor Theodora ever saw Ravenna, yet this is where the world knows their faces from. The
-        octagonal church was begun under the Ostrogothic kings, with 26,000 gold coins from a banker named Julianus. By
-        the time it was consecrated in 547, Belisarius had taken the city for the empire, and two mosaic panels beside
-        the altar announced the new order. Justinian carries a golden bowl for the bread and Theodora a cup for the
-        wine, so that they attend every service. Outside, the war for Italy dragged on for years and ruined much of what
-        it was meant to recover.
+        Neither Justinian nor Theodora ever saw Ravenna, yet it is Ravenna that preserves their faces. The octagonal
+        church was begun under the Ostrogothic kings, with 26,000 gold coins from a banker named Julianus. By the time
+        it was consecrated in 547, Belisarius had taken the city for the empire, and two mosaic panels beside the altar
+        announced the new order. Justinian carries a golden bowl for the bread and Theodora a cup for the wine, so that
+        they attend every service. Outside, the war for Italy dragged on for years and ruined much of what it was meant
+        to recover.
       uk: >-
         Ані Юстиніан, ані Феодора ніколи не бачили Равенни, проте саме завдяки їй світ знає їхні обличчя. Восьмикутний
-        храм заклали ще за остготських королів на 26 тисяч золотих монет банкіра Юліана. До його освячення 547 року
-        Велізарій уже здобув місто для імперії, і дві мозаїки обабіч вівтаря сповістили про новий лад. Юстиніан несе
-        золотий дискос для хліба, Феодора — чашу для вина, тож обоє присутні на кожній відправі. А за стінами ще роками
-        точилася війна за Італію, спустошуючи те, що мала повернути.
+        храм заклали ще за остготських королів коштом банкіра Юліана, який дав 26 тисяч золотих монет. До його освячення
+        547 року Велізарій уже здобув місто для імперії, і дві мозаїки обабіч вівтаря сповістили про новий лад. Юстиніан
+        несе золотий дискос для хліба, Феодора — чашу для вина, тож обоє присутні на кожній відправі. А за стінами ще
+        роками точилася війна за Італію, спустошуючи те, що мала повернути.
     lookFor:
       en: >-
         Look at the hem of Theodora’s purple cloak, where the three Magi are shown bringing gifts of their own.
@@ -449,21 +449,21 @@ places:
         На самому краю імперії Юстиніан збудував гранітну фортецю й церкву для пустельників, які жили там, де, за
         переказом, Мойсей бачив неопалиму купину. На первісних балках даху вирізьблено молитви за живого імператора й
         покійну Феодору, що й визначає дату. Менш як за століття Єгипет захопили араби, і ця втрата обернулася захистом.
-        Коли у VIII столітті імператори виступили проти святих образів, їхні накази на Синай не сягали. Тому ченці досі
+        Коли у VIII столітті імператори виступили проти святих образів, їхні накази Синаю не сягали. Тому ченці досі
         зберігають більшість найдавніших ікон світу та бібліотеку, якою безперервно користуються з пізньої античності.
     lookFor:
       en: >-
         In the museum, study the 6th-century Christ painted in hot wax, whose two eyes seem to hold different
         expressions.
       uk: >-
-        У музеї вдивіться в образ Христа VI століття, написаний гарячим воском: двоє його очей ніби дивляться
-        по-різному.
+        У музеї вдивіться в образ Христа VI століття, написаний гарячим воском: його праве й ліве око ніби мають різний
+        вираз.
     access:
       asOf: '2025-06'
       note:
         en: >-
-          The monastery opens on some mornings only and closes on Sundays and Orthodox feasts. Check official travel
-          advice for Sinai before choosing a route.
+          The monastery admits visitors in the morning only, and not every day; it closes on Sundays and Orthodox
+          feasts. Check official travel advice for Sinai before choosing a route.
         uk: >-
           Монастир приймає відвідувачів лише зранку й не щодня; у неділю та православні свята він зачинений. Перш ніж
           обрати маршрут, перевірте офіційні поради щодо поїздок на Синай.
@@ -499,11 +499,11 @@ places:
         The citizens held out and gave the credit to Demetrios, a martyr of Roman times, who was seen on the ramparts
         knocking attackers off their ladders. When his five-aisled basilica burnt in the 7th century they rebuilt it at
         once, in the worst years the empire had known. Its mosaics show him as a young official, at ease with the
-        townspeople he protects. Two centuries later the city sent its sons Cyril and Methodius to the Slavs with an
-        alphabet.
+        townspeople he protects. Two centuries later Cyril and Methodius, who were born in the city, took an alphabet to
+        the Slavs.
       uk: >-
         Від 580-х років слов’яни та авари раз у раз облягали Фессалоніки, а Константинополь мало чим міг зарадити.
-        Містяни вистояли й завдячували це Димитрієві, мученикові римських часів: його бачили на мурах, де він скидав
+        Містяни вистояли й дякували за це Димитрієві, мученикові римських часів: його бачили на мурах, де він скидав
         нападників із драбин. Коли в VII столітті його п’ятинавна базиліка згоріла, її відразу відбудували, хоча імперія
         переживала найтяжчі роки. На мозаїках святий постає молодим сановником, який по-свійськи тримається з тими, кого
         боронить. Через два століття уродженці цього міста Кирило й Мефодій понесли слов’янам абетку.
@@ -551,7 +551,7 @@ places:
         pushed the border east in the 10th century, landowners and monks could at last spend on something besides
         defence. In valleys like this one they carved churches out of soft volcanic rock, complete with columns and
         arches that hold nothing up, and had them painted by travelling artists. An inscription in Karabaş Church
-        records a redecoration paid for by the officer Michael Skepides in 1060–1061. Ten years later the Seljuk Turks
+        records a redecoration paid for by the dignitary Michael Skepides in 1060–1061. Ten years later the Seljuk Turks
         won at Manzikert, and the Anatolian heartland slipped away.
       uk: >-
         Два століття Каппадокія була прикордонням, на яке арабські війська нападали чи не щоліта. Коли в X столітті
@@ -643,9 +643,10 @@ places:
       uk: >-
         Лука Елладський, пустельник і цілитель, який помер 953 року, провістив, що Крит відвоюють в арабів за імператора
         на ім’я Роман. 961 року так і сталося, і відтоді його гробниці на схилі Гелікону не бракувало жертводавців.
-        Більший із двох тутешніх храмів зведено на початку XI століття, коли імперія сягнула середньовічної вершини.
-        Суперечку про образи вже було залагоджено, і кожен сюжет мав своє місце: Христос у куполі, Богородиця в апсиді,
-        нижче євангельські сцени, а найближче до вірян — ряди святих. Мозаїки Софії Київської — близька рідня тутешніх.
+        Більший із двох тутешніх храмів зведено на початку XI століття, коли імперія сягнула вершини своєї
+        середньовічної могутності. Суперечку про образи вже було залагоджено, і кожен сюжет мав своє місце: Христос у
+        куполі, Богородиця в апсиді, нижче євангельські сцени, а найближче до вірян — ряди святих. Мозаїки Софії
+        Київської — близька рідня тутешніх.
     lookFor:
       en: >-
         In the narthex mosaic of the Resurrection, Christ pulls Adam from his tomb above a scatter of broken locks and
@@ -690,8 +691,9 @@ places:
         Кіпр повернувся під повну владу Візантії 965 року, після трьох століть сплати податків і імператорові, і
         халіфові. Минуло кілька десятиліть, і в цій маленькій монастирській церкві в горах Троодос уже працювали малярі,
         обізнані зі столичним мистецтвом. Їхні «Преображення» та «Воскрешення Лазаря» збереглися, а наступні покоління
-        доповнювали розписи ще шістсот років, хоча 1191 року острів захопив Річард Левове Серце. Свою назву церква
-        завдячує другому, стрімкому даху, яким накрили купол і склепіння, щоб на них не затримувався гірський сніг.
+        доповнювали розписи ще шістсот років, зокрема й довго після того, як 1191 року острів захопив Річард Левове
+        Серце. Свою назву церква завдячує другому, стрімкому даху, яким накрили купол і склепіння, щоб на них не
+        затримувався гірський сніг.
     lookFor:
       en: >-
         Note the barn-like outline from the path, then step inside and look up at the dome that it conceals.
@@ -712,7 +714,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Agios_Nikolaos_tis_Stegis.JPG
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Agios_Nikolaos_tis_Stegis.JPG?width=1280
   - id: monastery-of-saint-john-patmos
-    title: { en: Monastery of Saint John the Theologian, uk: Монастир Святого Івана Богослова }
+    title: { en: Monastery of Saint John, uk: Монастир Святого Івана Богослова }
     locality: { en: Patmos, uk: Патмос }
     date: { en: Founded 1088, uk: Засновано 1088 }
     country: GR
@@ -726,7 +728,7 @@ places:
         Manzikert. In 1088 he persuaded Alexios I Komnenos to grant him the whole of Patmos, where Saint John had
         received the Revelation, free of tax. The sea was so unsafe that he built the monastery as a castle. Seven years
         later the same hard-pressed emperor asked the pope for soldiers and got the First Crusade. Western armies and
-        Italian fleets were now part of Byzantine life, first as allies and, before long, as something more dangerous.
+        Italian fleets were now part of Byzantine life, first as allies and, before long, as a threat.
       uk: >-
         Ігумен Христодул був біженцем: із монастиря в Малій Азії його вигнав турецький наступ після Манцикерта. 1088
         року він переконав Олексія I Комніна віддати йому, звільнивши від податків, увесь Патмос, де святий Іван отримав
@@ -769,16 +771,16 @@ places:
         Venice began as a Byzantine outpost, and modelled its five-domed state church on the Holy Apostles in
         Constantinople. In 1204 the pupil robbed the teacher. The Fourth Crusade, deep in debt to Venice for its fleet,
         turned aside to back a claimant to the imperial throne, and ended by storming the city and plundering it for
-        three days. The Venetian share is built into these walls and stored in the treasury: columns, marble panels,
-        chalices, enamels and four gilded horses, probably from the Hippodrome. A Latin emperor ruled in Constantinople
-        until 1261.
+        three days. Much of the Venetian share is still here: columns, marble panels, chalices, enamels and four gilded
+        horses, probably from the Hippodrome, now kept indoors while copies stand on the façade. A Latin emperor ruled
+        in Constantinople until 1261.
       uk: >-
         Венеція починалася як візантійський форпост і свій п’ятикупольний державний храм збудувала за взірцем
         константинопольської церкви Святих Апостолів. 1204 року учениця пограбувала вчителя. Учасники Четвертого
         хрестового походу, заборгувавши Венеції за флот, звернули з дороги, щоб підтримати претендента на імператорський
-        трон, а скінчили штурмом міста й триденним грабунком. Венеційську частку вмуровано в ці стіни й зібрано в
-        скарбниці: колони, мармурові плити, чаші, емалі та четверо позолочених коней, імовірно з іподрому. Латинські
-        імператори правили в Константинополі до 1261 року.
+        трон, а скінчили штурмом міста й триденним грабунком. Чимало венеційської здобичі досі тут: колони, мармурові
+        плити, чаші, емалі та четверо позолочених коней, імовірно з іподрому (нині вони всередині, а на фасаді стоять
+        копії). Латинські імператори правили в Константинополі до 1261 року.
     lookFor:
       en: >-
         At the corner by the Doge’s Palace, one of the four porphyry emperors has a replacement foot; the missing piece
@@ -812,17 +814,17 @@ places:
     role:
       en: >-
         In the very month that Constantinople fell to the crusaders, two grandsons of a former emperor seized Trebizond
-        with help from Queen Tamar of Georgia. Their strip of Black Sea coast called itself an empire and lived on
-        silver and the caravan trade from Persia. Manuel I gave it a Hagia Sophia of its own. The paintings inside are
-        purely Byzantine, while the deep porches recall Georgia and some of the carving could come from a Seljuk mosque.
-        By diplomacy and well-placed marriages Trebizond outlasted the capital itself, surrendering to Mehmed II only in
+        with help from Queen Tamar of Georgia. Their strip of Black Sea coast called itself an empire and lived on the
+        caravan trade from Persia. Manuel I gave it a Hagia Sophia of its own. The paintings inside are purely
+        Byzantine, while the deep porches recall Georgia and some of the carving could come from a Seljuk mosque. By
+        diplomacy and well-placed marriages Trebizond outlasted the capital itself, surrendering to Mehmed II only in
         1461.
       uk: >-
-        Того самого місяця, коли Константинополь упав перед хрестоносцями, двоє онуків колишнього імператора за
-        підтримки грузинської цариці Тамари захопили Трапезунд. Їхня смуга чорноморського узбережжя звала себе імперією
-        і жила зі срібла та караванної торгівлі з Персією. Мануїл I дав їй власну Святу Софію. Розписи всередині суто
-        візантійські, глибокі притвори нагадують про Грузію, а дещо з різьблення могло б прикрашати сельджуцьку мечеть.
-        Завдяки дипломатії та вдалим шлюбам Трапезунд пережив саму столицю і здався Мехмедові II лише 1461 року.
+        Того самого місяця, коли хрестоносці взяли Константинополь, двоє онуків колишнього імператора за підтримки
+        грузинської цариці Тамари захопили Трапезунд. Їхня смуга чорноморського узбережжя звала себе імперією і жила з
+        караванної торгівлі з Персією. Мануїл I дав їй власну Святу Софію. Розписи всередині суто візантійські, глибокі
+        притвори нагадують про Грузію, а дещо з різьблення могло б прикрашати сельджуцьку мечеть. Завдяки дипломатії та
+        вдалим шлюбам Трапезунд пережив саму столицю і здався Мехмедові II лише 1461 року.
     lookFor:
       en: >-
         Above the south porch, a worn frieze tells the story of Adam and Eve from right to left.
@@ -868,7 +870,7 @@ places:
       en: >-
         In the apse of the side chapel, a striding Christ hauls Adam and Eve from their tombs by the wrists.
       uk: >-
-        В апсиді бічної каплиці Христос у стрімкому кроці за зап’ястя витягає Адама та Єву з гробів.
+        В апсиді бічної каплиці Христос, широко ступаючи, за зап’ястя витягає Адама та Єву з гробів.
     access:
       asOf: '2025-06'
       note:
@@ -957,6 +959,15 @@ places:
         Find the tower with the windlass that once hauled up monks and provisions in a net.
       uk: >-
         Знайдіть вежу з коловоротом, яким колись піднімали в сітці ченців і припаси.
+    access:
+      asOf: '2025-06'
+      note:
+        en: >-
+          The monastery closes on Tuesdays, and on more days in winter. Entry is by a long stairway; shoulders must be
+          covered, and men need long trousers and women a long skirt.
+        uk: >-
+          Монастир зачинений у вівторок, а взимку ще в деякі дні. До входу ведуть довгі сходи; плечі мають бути
+          прикриті, чоловікам потрібні довгі штани, жінкам — довга спідниця.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Meteora”'
