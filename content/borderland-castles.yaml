@@ -21,9 +21,9 @@ intro:
     обмурували Волинь, угорські барони замкнули карпатські долини, генуезькі купці укріпили кримське узбережжя, а
     польські королі стерегли Дністер. Від кінця XV століття всім їм довелося мати справу з османським султаном і
     кримським ханом, чиї загони могли дістатися чи не до кожного села. Замки України зберігають пам’ять про чотири
-    століття, коли кордон не стояв на місці. Ця подорож знайомить із будівничими по обидва його боки, показує, як під
-    дедалі сильнішими гарматами високі вежі поступалися бастіонам, і завершується в гостях у магнатів, які вже хотіли
-    бальної зали, але ще не зважувалися жити без рову.
+    століття, коли кордон не стояв на місці. Ця подорож знайомить із будівничими по обидва його боки, показує, як із
+    розвитком артилерії високі вежі поступалися бастіонам, і завершується в гостях у магнатів, які вже хотіли бальної
+    зали, але ще не зважувалися жити без рову.
 chapters:
   - id: princes-of-volhynia
     title: { en: The princes of Volhynia, uk: Волинські князі }
@@ -75,7 +75,7 @@ chapters:
         the shield breaks.
       uk: >-
         Через Поділля пролягають татарські шляхи, і Польща ставить уздовж них фортеці. 1672 року приходить сам султан, і
-        щит тріскає.
+        щит не витримує.
     places:
       - medzhybizh-fortress
       - kamianets-podilskyi-castle
@@ -137,7 +137,7 @@ places:
         заявив права на Волинь. Чотири десятиліття він воював за неї з Польщею і почав замінювати дерев’яні укріплення
         над Стиром цегляними. Справу продовжив його небіж Вітовт. 1429 року він кілька тижнів приймав тут королів Польщі
         й Угорщини та послів із багатьох країн Європи, і угорський король Сигізмунд запропонував коронувати самого
-        господаря. Поляки на знак протесту поїхали. Наступного року Вітовт помер, так і не дочекавшись корони.
+        господаря. Поляки на знак протесту покинули з’їзд. Наступного року Вітовт помер, так і не дочекавшись корони.
     lookFor:
       en: >-
         On the Entrance Tower, pick out the older battlements that were bricked up when the tower was raised and given
@@ -185,7 +185,7 @@ places:
         Узимку 1240–1241 років хан Батий поглянув на цю гору, вирішив, що її не взяти, і рушив далі. За таку славу її
         цінували всі наступні володарі. Великі князі литовські тримали в кам’яному замку свого неспокійного родича
         Свидригайла, аж поки 1418 року його визволили прибічники. 1536 року твердиня перейшла до польської королеви,
-        італійки Бони Сфорци: її урядники зміцнили мури, а гора й досі носить її ім’я. 1648 року замок здобули й
+        італійки Бони Сфорци: її урядники зміцнили мури, а гора й досі зветься її ім’ям. 1648 року замок здобули й
         зруйнували козаки, і відбудовувати фортецю на такій вершині вже ніхто не захотів.
     lookFor:
       en: >-
@@ -285,10 +285,10 @@ places:
         hilltop Kremenets fell in the Cossack wars, the castle at Dubno came through them untaken.
       uk: >-
         В Острозі князі Острозькі зберігали родове ім’я, а в Дубні — гроші. Костянтин збудував кам’яний замок 1492 року
-        в болотистому закруті Ікви, і родина наповнила його скарбами, архівами та гарматами. 1577 року він вистояв проти
-        татар. На початку наступного століття Костянтинів онук Януш осучаснив його на італійський лад, додавши два
+        в болотистому закруті Ікви, і родина наповнила його скарбами, архівами та гарматами. 1577 року він витримав
+        напад татар. На початку наступного століття Костянтинів онук Януш осучаснив його на італійський лад, додавши два
         низькі масивні бастіони, здатні витримувати артилерійський вогонь і прострілювати рів. Витрати виправдалися:
-        Кременець на своїй горі впав під час козацьких воєн, а Дубенського замку так ніхто й не взяв.
+        Кременець на своїй горі впав під час козацьких воєн, а Дубенський замок тоді вистояв.
     lookFor:
       en: >-
         From the bridge, look along the ditch to the little sentry turrets perched on the points of the bastions.
@@ -330,8 +330,8 @@ places:
         whose István held Eger against the Ottomans in 1552 and is credited with the wine cellars dug nearby. The tower
         has been a ruin since the Rákóczi rising of 1703–1711.
       uk: >-
-        Ось замок, зведений до найнеобхіднішого: одна чотирикутна вежа на рівнині, на півдорозі з Ужгорода до Мукачева.
-        Її стіни завтовшки понад два з половиною метри, а вхід був на другому ярусі, куди вели сходи, які можна було
+        У цьому замку немає нічого зайвого: одна чотирикутна вежа на рівнині, на півдорозі з Ужгорода до Мукачева. Її
+        стіни завтовшки понад два з половиною метри, а вхід був на другому ярусі, куди вели сходи, які можна було
         прибрати. Решту оборони забезпечували рови й вали. У XVI столітті замок належав родині Добо; Іштванові Добо,
         який 1552 року відстояв від османів Егер, приписують викопані неподалік винні підвали. Від часів повстання
         Ракоці 1703–1711 років вежа стоїть руїною.
@@ -396,6 +396,13 @@ places:
         Look up the Uzh valley from beside the walls to see how little room it leaves for an army to pass unnoticed.
       uk: >-
         Погляньте від мурів угору долиною Ужа: пройти нею непоміченим військо не мало змоги.
+    reconstruction:
+      en: >-
+        The timber roofs of the towers are modern additions. A gale brought down the one on the keep in 2019, and
+        rebuilding began in 2020.
+      uk: >-
+        Дерев’яні дахи веж — сучасні доповнення. 2019 року буря повалила дах донжона, а 2020-го його почали
+        відбудовувати.
     access:
       asOf: '2025-12'
       note:
@@ -546,7 +553,7 @@ places:
           Crimea is Ukrainian territory occupied by Russia since 2014: governments advise against all travel, and
           entering through Russia breaks Ukrainian law.
         uk: >-
-          Крим — територія України, яку Росія окупує з 2014 року: уряди застерігають від будь-яких поїздок, а в’їзд
+          Крим — територія України, окупована Росією від 2014 року: уряди застерігають від будь-яких поїздок, а в’їзд
           через Росію порушує українське законодавство.
     sources:
       - kind: secondary
@@ -582,7 +589,7 @@ places:
         сховку. У середині XV століття Хаджі Ґерай, відокремившись від Золотої Орди, осів на цьому плато з урвищами з
         трьох боків, яке тоді звалося Кирк-Єр. Його наступники перебралися вниз, до бахчисарайського палацу, а в старій
         твердині тримали цінних бранців, зокрема московського воєводу Василя Шереметєва, який пробув у кримському полоні
-        двадцять один рік. Місто лишилося караїмам, тюркомовним послідовникам Старого Завіту, які жили тут до XIX
+        двадцять один рік. Місто лишилося караїмам, тюркомовним послідовникам єврейської Біблії, які жили тут до XIX
         століття.
     lookFor:
       en: >-
@@ -605,7 +612,7 @@ places:
           Crimea is Ukrainian territory occupied by Russia since 2014: governments advise against all travel, and
           entering through Russia breaks Ukrainian law.
         uk: >-
-          Крим — територія України, яку Росія окупує з 2014 року: уряди застерігають від будь-яких поїздок, а в’їзд
+          Крим — територія України, окупована Росією від 2014 року: уряди застерігають від будь-яких поїздок, а в’їзд
           через Росію порушує українське законодавство.
     sources:
       - kind: secondary
@@ -746,8 +753,8 @@ places:
         Татарські загони рухалися вододілами, оминаючи переправи, а Меджибіж лежав між двома їхніми головними шляхами,
         Чорним і Кучманським. Приблизно від 1540 року ним володів Миколай Сенявський, знавець прикордонної війни, який
         дослужився до великого коронного гетьмана. Він перебудував давніший замок на мисі, де Бужок впадає в Південний
-        Буг, давши йому гарматні вежі й двір, що вміщав і кінноту, і втікачів. Нападники рідко спинялися для облоги
-        таких твердинь. Залога мала прихистити околицю, а тоді кинутися навздогін за чамбулом, обтяженим ясиром.
+        Буг, додавши гарматні вежі й розширивши двір, що вміщав і кінноту, і втікачів. Нападники рідко спинялися для
+        облоги таких твердинь. Залога мала прихистити околицю, а тоді кинутися навздогін за чамбулом, обтяженим ясиром.
     lookFor:
       en: >-
         At the eastern tip, see how the rounded lobes of the great tower let guns cover both rivers.
@@ -786,17 +793,17 @@ places:
       en: >-
         The river Smotrych loops round Kamianets in a canyon, and the castle plugs the only neck of land. Built up by
         the Koriatovych princes and then by Polish kings, with contributions from popes, it was called a bulwark of
-        Christendom and thought impregnable. In August 1672 Sultan Mehmed IV found it held by some fifteen hundred men.
-        His miners and guns needed less than two weeks. As the surrender was being concluded, the powder store exploded,
-        killing hundreds. Podillia became an Ottoman province for twenty-seven years, and the minaret added to the
-        town’s cathedral still stands.
+        Christendom and thought impregnable. In August 1672 Sultan Mehmed IV found town and castle held by about a
+        thousand soldiers and five hundred townsmen. His miners and guns needed less than two weeks. As the surrender
+        was being concluded, the powder store exploded, killing hundreds. Podillia became an Ottoman province for
+        twenty-seven years, and the minaret added to the town’s cathedral still stands.
       uk: >-
-        Смотрич огинає Кам’янець каньйоном, а замок замикає єдиний перешийок. Його розбудовували князі Коріатовичі,
+        Смотрич огинає Кам’янець каньйоном, а замок перекриває єдиний перешийок. Його розбудовували князі Коріатовичі,
         потім польські королі, докладали коштів і папи; твердиню звали бастіоном християнства і вважали неприступною. У
-        серпні 1672 року султан Мехмед IV застав у ній лише близько півтори тисячі оборонців. Його саперам і гармашам не
-        знадобилося й двох тижнів. Коли вже домовлялися про капітуляцію, вибухнув пороховий склад і загинули сотні
-        людей. Поділля на двадцять сім років стало османською провінцією, а мінарет, прибудований до міської катедри,
-        стоїть і досі.
+        серпні 1672 року султан Мехмед IV застав у місті й замку лише близько тисячі вояків і п’ятисот озброєних міщан.
+        Його саперам і гармашам не знадобилося й двох тижнів. Коли вже домовлялися про капітуляцію, вибухнув пороховий
+        склад і загинули сотні людей. Поділля на двадцять сім років стало османською провінцією, а мінарет, прибудований
+        до міської катедри, стоїть і досі.
     lookFor:
       en: >-
         Walk beyond the towers to the grassy ramparts of the New Castle, added around 1620 to keep siege guns at a
@@ -845,17 +852,17 @@ places:
       en: >-
         With Kamianets lost, small castles found themselves in the front line. In September 1675 an Ottoman and Tatar
         army surrounded this one, rebuilt some forty years earlier on the hill of an old Rus’ capital. Jan Samuel
-        Chrzanowski had about eighty soldiers, with some gentry and townspeople. When there was talk of surrender, the
-        story goes, his wife Anna Dorota produced two knives and promised to use one on him and one on herself. They
-        held out for about three weeks, until King Jan Sobieski’s approach lifted the siege. Parliament made Chrzanowski
-        a nobleman the following year.
+        Chrzanowski had about eighty soldiers, a few gentry and some two hundred peasants and townsmen. When there was
+        talk of surrender, the story goes, his wife Anna Dorota produced two knives and promised to use one on him and
+        one on herself. They held out for more than two weeks, until King Jan Sobieski’s approach lifted the siege.
+        Parliament made Chrzanowski a nobleman the following year.
       uk: >-
         Після втрати Кам’янця на передовій опинилися малі замки. У вересні 1675 року османсько-татарське військо оточило
-        цей, відбудований років за сорок до того на горі давньої княжої столиці. Ян Самуель Хшановський мав близько
-        вісімдесяти вояків та трохи шляхти й міщан. Коли заговорили про здачу, його дружина Анна Дорота, за переказом,
-        вихопила два ножі й пообіцяла одним заколоти чоловіка, а другим себе. Оборонці протрималися близько трьох
-        тижнів, доки наближення короля Яна Собеського не змусило ворога зняти облогу. Наступного року сейм надав
-        Хшановському шляхетство.
+        Теребовлянський, відбудований років за сорок до того на горі давньої княжої столиці. Ян Самуель Хшановський мав
+        близько вісімдесяти вояків, жменю шляхти та зо дві сотні селян і міщан. Коли заговорили про здачу, його дружина
+        Анна Дорота, за переказом, вихопила два ножі й пообіцяла одним заколоти чоловіка, а другим себе. Оборонці
+        протрималися понад два тижні, доки наближення короля Яна Собеського не змусило ворога зняти облогу. Наступного
+        року сейм надав Хшановському шляхетство.
     lookFor:
       en: >-
         Find the massive rounded tower at the castle’s narrow end and look through its gunports to gauge the thickness
@@ -942,17 +949,17 @@ places:
     role:
       en: >-
         Poland and Lithuania fought for generations over this knoll in the marshes, on the border of Halychyna and
-        Volhynia. Once the two were united it could afford to relax. After 1605 Jan Daniłowicz turned the oval ring of
-        walls into a residence, with larger windows and carved doorways. Mykhailo Khmelnytsky, father of the future
+        Volhynia. Once the two were united it ceased to be a border post. After 1605 Jan Daniłowicz turned the oval ring
+        of walls into a residence, with larger windows and carved doorways. Mykhailo Khmelnytsky, father of the future
         Cossack hetman, was in his service. In 1629 Daniłowicz’s daughter gave birth here to Jan Sobieski, during a
         thunderstorm and a Tatar raid according to the family story. The boy became the king who spent his life fighting
         on this frontier.
       uk: >-
         За цей пагорб серед боліт на межі Галичини й Волині Польща та Литва воювали кілька поколінь. Коли вони
-        об’єдналися, замок зміг перепочити. Після 1605 року Іван Данилович перетворив овальне кільце мурів на резиденцію
-        з більшими вікнами та різьбленими порталами. У нього служив Михайло Хмельницький, батько майбутнього козацького
-        гетьмана. 1629 року донька Даниловича народила тут Яна Собеського, за родинним переказом, під час грози й
-        татарського набігу. Хлопчик став королем, який усе життя воював на цьому пограниччі.
+        об’єдналися, замок перестав бути прикордонним. Після 1605 року Іван Данилович перетворив овальне кільце мурів на
+        резиденцію з більшими вікнами та різьбленими порталами. У нього служив Михайло Хмельницький, батько майбутнього
+        козацького гетьмана. 1629 року донька Даниловича народила тут Яна Собеського, за родинним переказом, під час
+        грози й татарського набігу. Хлопчик став королем, який усе життя воював на цьому пограниччі.
     lookFor:
       en: >-
         Circle the hill to see how the palace walls curve, still following the medieval enclosure beneath them.
@@ -996,18 +1003,18 @@ places:
     role:
       en: >-
         Prince Krzysztof Zbaraski, who had studied in Italy, asked the Venetian architect Vincenzo Scamozzi for a
-        fortified palace. What he and his brother built was plainer and tougher: a villa inside a square of casemated
-        ramparts with four bastions. The test came in July 1649. Bohdan Khmelnytsky’s Cossacks and the Crimean khan
-        trapped a Polish army under Jeremi Wiśniowiecki in the castle and the camp around it, where in six weeks the
-        defenders were reduced to eating their horses. The siege ended with the Treaty of Zboriv, in which the king
-        first recognised a self-governing Cossack territory.
+        fortified palace. What the Flemish engineer Hendrik van Peene built for him and his brother was plainer and
+        tougher: a villa inside a square of casemated ramparts with four bastions. The test came in July 1649. Bohdan
+        Khmelnytsky’s Cossacks and the Crimean khan trapped a Polish army under Jeremi Wiśniowiecki in the castle and
+        the camp around it, where in six weeks the defenders were reduced to eating their horses. The siege ended with
+        the Treaty of Zboriv, in which the king first recognised a self-governing Cossack territory.
       uk: >-
         Князь Криштоф Збаразький, який навчався в Італії, замовив проєкт укріпленого палацу венеційському архітекторові
-        Вінченцо Скамоцці. Те, що вони з братом збудували, вийшло простішим і міцнішим: вілла у квадраті валів із
-        казематами й чотирма бастіонами. Випробування настало в липні 1649 року. Козаки Богдана Хмельницького разом із
-        кримським ханом замкнули польське військо Яреми Вишневецького в замку й таборі довкола нього, і за шість тижнів
-        обложеним довелося їсти власних коней. Облога завершилася Зборівським договором, у якому король уперше визнав
-        самоврядну козацьку територію.
+        Вінченцо Скамоцці. Те, що збудував для нього та його брата фламандський інженер Генріх ван Пеєн, вийшло
+        простішим і міцнішим: вілла у квадраті валів із казематами й чотирма бастіонами. Випробування настало в липні
+        1649 року. Козаки Богдана Хмельницького разом із кримським ханом замкнули польське військо Яреми Вишневецького в
+        замку й таборі довкола нього, і за шість тижнів обложеним довелося їсти власних коней. Облога завершилася
+        Зборівським договором, у якому король уперше визнав самоврядну козацьку територію.
     lookFor:
       en: >-
         From outside the ditch, notice how little of the palace shows above the ramparts for a gunner to aim at.
@@ -1015,11 +1022,11 @@ places:
         Станьте за ровом і зауважте, як мало палацу видно над валами: гармашеві майже нема куди цілити.
     reconstruction:
       en: >-
-        The palace was ruined in the First World War. It was partly rebuilt in the 1930s and restored again for the
-        museum reserve founded in 1994.
+        The palace and bastions were already ruinous when Russian troops wrecked the castle in 1914. Rebuilding began in
+        the 1930s and resumed for the museum reserve founded in 1994.
       uk: >-
-        Палац зруйновано під час Першої світової війни. У 1930-х його частково відбудували, а згодом реставрували для
-        заповідника, створеного 1994 року.
+        Палац і бастіони вже були напівзруйновані, коли 1914 року замок сплюндрували російські війська. Відбудову почали
+        в 1930-х і продовжили для заповідника, створеного 1994 року.
     access:
       asOf: '2025-12'
       note:
@@ -1058,16 +1065,25 @@ places:
         local people massacred the town’s Jews at the same spot.
       uk: >-
         Якуб Собеський, батько майбутнього короля, обрав голландську систему: земляні вали, обкладені каменем, які
-        дешево насипати й важко пробити. За ними він звів вигідний дім із камінами та вбиральнями, що їх промивала
-        дощова вода з даху. 1672 року замок узяли османи. Ян Собеський відбудував його, а круглий павільйон, відомий як
+        дешево насипати й важко пробити. За ними він звів зручний дім із камінами та вбиральнями, що їх промивала дощова
+        вода з даху. 1672 року замок узяли османи. Ян Собеський відбудував його, а круглий павільйон, відомий як
         Китайський палац, пов’язують із його дружиною, француженкою Марією Казимирою. Пізнішим державам ці мури
         знадобилися для в’язниці. У червні 1941 року НКВС убив тут понад шістсот в’язнів, а за кілька днів на тому
         самому місці німецькі військові та місцеві мешканці вчинили масове вбивство євреїв міста.
     lookFor:
       en: >-
-        Walk out to a sentry turret on one of the bastions and look for the carved arms of the Sobieski family.
+        Follow the ramparts to a sentry turret at the tip of a bastion, and see how much earth is packed behind the
+        stone facing.
       uk: >-
-        Підійдіть до сторожової вежки на одному з бастіонів і пошукайте різьблений герб Собеських.
+        Пройдіть валами до сторожової вежки на розі бастіону й погляньте, яка товща землі лежить за кам’яним
+        облицюванням.
+    reconstruction:
+      en: >-
+        After use as a barracks, prison and college, the palaces were remade as a museum from 1986. The ravelin and
+        bridge before the gate are reconstructions.
+      uk: >-
+        Палаци, що побували казармою, в’язницею та училищем, від 1986 року відновлювали під музей. Равелін і міст перед
+        брамою — реконструкції.
     access:
       asOf: '2025-12'
       note:
@@ -1100,17 +1116,17 @@ places:
       en: >-
         Stanisław Koniecpolski, commander of the Polish crown army, had fought Swedes, Tatars and Cossacks and spent
         three years as a prisoner in Constantinople. He built Pidhirtsi to rest in. It shows bastions and a moat to the
-        road, but on the other side three storeys of windows open on to terraced Italian gardens and the plain of
-        Volhynia. The defences have become a pedestal. He died in 1646, with the frontier apparently pacified, two years
-        before Khmelnytsky’s rising. Later owners, the Rzewuskis, filled the rooms with paintings and armour; war and a
-        fire in 1956 left them bare.
+        road, but on the other side three storeys of windows open on to the terraces of a lost Italian garden and the
+        plain of Volhynia. The defences have become a pedestal. He died in 1646, with the frontier apparently pacified,
+        two years before Khmelnytsky’s rising. Later owners, the Rzewuskis, filled the rooms with paintings and armour;
+        war and a fire in 1956 left them bare.
       uk: >-
         Великий коронний гетьман Станіслав Конецпольський воював зі шведами, татарами й козаками і три роки пробув у
         константинопольському полоні. Підгірці він збудував для відпочинку. До дороги замок повернутий бастіонами й
-        ровом, зате з другого боку три поверхи вікон дивляться на італійські терасні сади та волинську рівнину.
-        Укріплення тут стали постаментом. Гетьман помер 1646 року, коли пограниччя здавалося втихомиреним, за два роки
-        до повстання Хмельницького. Пізніші власники, Жевуські, наповнили зали картинами й обладунками; війни та пожежа
-        1956 року лишили голі стіни.
+        ровом, зате з другого боку три поверхи вікон дивляться на тераси колишнього італійського саду та волинську
+        рівнину. Укріплення тут стали постаментом. Гетьман помер 1646 року, коли пограниччя здавалося втихомиреним, за
+        два роки до повстання Хмельницького. Пізніші власники, Жевуські, наповнили зали картинами й обладунками; війни
+        та пожежа 1956 року лишили голі стіни.
     lookFor:
       en: >-
         Read the Latin tablet over the gate, which says that war’s labours lead to victory, victory to triumph and
