@@ -76,8 +76,8 @@ chapters:
         In 1708 Mazepa sides with Sweden against the tsar and loses. Russia takes the next seventy years to dismantle
         what is left of Cossack self-rule.
       uk: >-
-        1708 року Мазепа стає на бік Швеції проти царя і програє. Наступні сімдесят років Росія розбирає те, що лишилося
-        від козацького самоврядування.
+        1708 року Мазепа стає на бік Швеції проти царя і програє. Наступні сімдесят років Росія крок за кроком нищить
+        те, що лишилося від козацького самоврядування.
     places:
       - kochubei-house-baturyn
       - baturyn-citadel
@@ -125,10 +125,10 @@ places:
       uk: >-
         Запорожжя — це край за порогами, куди королівському урядникові було нелегко дістатися. Щовесни сюди спускалися
         рибалити, полювати й грабувати татарських чабанів, і дехто лишався. У 1550-х князь Дмитро Вишневецький зібрав
-        цих людей у замку на Малій Хортиці, поруч із цим дванадцятикілометровим островом із граніту й степу, і тримався
-        там, доки його не витіснив хан. Згодом козаки одну за одною ставили нижче за течією такі твердині, і кожна
-        звалася Січчю. Жінок туди не пускали, старшину обирали, а з плавнів виходили флотилії чайок, що сягали самого
-        Константинополя.
+        цих людей у замку на Малій Хортиці, поруч із цим скелястим степовим островом завдовжки дванадцять кілометрів, і
+        тримався там, доки його не витіснив хан. Згодом козаки одну за одною ставили нижче за течією такі твердині, і
+        кожна звалася Січчю. Жінок туди не пускали, старшину обирали, а з плавнів виходили флотилії чайок, що сягали
+        самого Константинополя.
     lookFor:
       en: >-
         From the northern cliffs, look towards the dam, whose reservoir drowned the rapids in 1932.
@@ -150,14 +150,16 @@ places:
       uk: >-
         Дерев’яна Січ на острові — узагальнена реконструкція, розпочата 2004 року; справжньої Січі на її місці не було.
     access:
-      asOf: '2025-12'
+      asOf: '2026-03'
       note:
         en: >-
-          Zaporizhzhia is close to the front and is bombed frequently; governments advise against all travel and parts
-          of the island are closed. The pin marks the middle of the island.
+          Zaporizhzhia is close to the front and is bombed frequently, and governments advise against all travel. Only
+          the north-eastern part of the island, around the museum and the replica Sich, is open; the pin marks the
+          middle of the island.
         uk: >-
-          Запоріжжя розташоване поблизу фронту й часто зазнає бомбардувань; уряди застерігають від будь-яких поїздок, а
-          частину острова закрито. Позначка вказує на середину острова.
+          Запоріжжя розташоване поблизу фронту й часто зазнає бомбардувань; уряди застерігають від будь-яких поїздок.
+          Відкрито лише північно-східну частину острова, біля музею та відтвореної Січі; позначка вказує на середину
+          острова.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Khortytsia”'
@@ -165,7 +167,7 @@ places:
     works: [beauplan-1660, plokhy-2001]
   - id: trakhtemyriv
     title: { en: Trakhtemyriv, uk: Трахтемирів }
-    date: { en: 1578–1670s, uk: 1578 – 1670-ті }
+    date: { en: 16th–17th centuries, uk: XVI–XVII ст. }
     country: UA
     kind: mound
     backdrop: hills
@@ -174,23 +176,32 @@ places:
     role:
       en: >-
         Unable to suppress the Cossacks, the Polish crown tried hiring a few. In 1578 King Stefan Batory enrolled some
-        five hundred on a paid register and granted them this town in a bend of the Dnipro, with its monastery as a
-        hospital for the old and wounded. It became their arsenal and meeting place, the nearest thing they had to a
-        legal capital. It also created the grievance behind every later revolt, since the register always had room for
-        far fewer men than called themselves Cossacks. The wars of the later 17th century destroyed both town and
-        monastery.
+        five hundred on a paid register. By the 1590s they held this town in a bend of the Dnipro, and its monastery was
+        later assigned as a hospital for the old and wounded. Tradition remembers it as their arsenal and first capital.
+        The register itself became a standing cause of revolt, since it always had room for far fewer men than called
+        themselves Cossacks. The wars of the later 17th century destroyed both town and monastery.
       uk: >-
         Не маючи сили приборкати козаків, польська корона спробувала декого з них найняти. 1578 року король Стефан
-        Баторій вписав близько п’ятисот осіб до платного реєстру й надав їм це містечко в закруті Дніпра разом із
-        монастирем, що мав бути шпиталем для старих і поранених. Тут був їхній арсенал і місце рад, щось на зразок
-        законної столиці. Звідси ж походить і кривда, що живила всі пізніші повстання: у реєстрі завжди було значно
-        менше місць, ніж людей, які звали себе козаками. Війни другої половини XVII століття знищили і містечко, і
-        монастир.
+        Баторій вписав близько п’ятисот осіб до платного реєстру. У 1590-х козаки вже володіли цим містечком у закруті
+        Дніпра, а його монастир згодом призначили на шпиталь для старих і поранених. Традиція вважає Трахтемирів їхнім
+        арсеналом і першою столицею. Сам реєстр раз у раз ставав причиною повстань: у ньому завжди було значно менше
+        місць, ніж людей, які звали себе козаками. Війни другої половини XVII століття знищили і містечко, і монастир.
     lookFor:
       en: >-
-        Climb one of the bluffs to see how the Dnipro wraps round the peninsula, making it a natural fortress.
+        Climb one of the bluffs to see how the Dnipro, now the Kaniv reservoir, wraps round the peninsula, making it a
+        natural fortress.
       uk: >-
-        Підніміться на одну з круч і подивіться, як Дніпро огинає півострів, роблячи його природною фортецею.
+        Підніміться на одну з круч і подивіться, як Дніпро, нині Канівське водосховище, огинає півострів, роблячи його
+        природною фортецею.
+    uncertainty:
+      level: disputed
+      note:
+        en: >-
+          Later Cossack tradition, repeated in many reference works, says that Batory granted the town in 1578. No such
+          charter is known, and historians who have examined the sources call it a legend.
+        uk: >-
+          Пізніша козацька традиція, яку повторює чимало довідників, твердить, що містечко надав Баторій 1578 року.
+          Такої грамоти не знайдено, і дослідники джерел вважають це легендою.
     access:
       asOf: '2025-12'
       note:
@@ -208,7 +219,7 @@ places:
         url: https://en.wikipedia.org/wiki/Trakhtemyriv
     works: [beauplan-1660, plokhy-2001]
   - id: brotherhood-monastery-kyiv
-    title: { en: Brotherhood Monastery and Mohyla Academy, uk: Братський монастир і Могилянська академія }
+    title: { en: Brotherhood Monastery and Academy, uk: Братський монастир і академія }
     locality: { en: Kyiv, uk: Київ }
     date: { en: Founded 1615, uk: Засновано 1615 }
     country: UA
@@ -222,15 +233,15 @@ places:
         time when the crown favoured union with Rome. Hetman Petro Sahaidachny joined the brotherhood that ran them,
         together with the entire Zaporozhian Host, and in 1620 his men guarded the consecration of new Orthodox bishops.
         The Cossacks had acquired a cause. From 1632 Petro Mohyla remade the school on Jesuit lines, teaching Latin,
-        rhetoric and philosophy. It educated the people who would run the Hetmanate, among them Ivan Mazepa and Pylyp
-        Orlyk.
+        rhetoric and philosophy. As the Mohyla Academy it educated the people who would run the Hetmanate, among them
+        Ivan Mazepa and Pylyp Orlyk.
       uk: >-
         1615 року шляхтянка Галшка Гулевичівна подарувала свою садибу на Подолі під православний монастир і школу, хоча
         корона тоді підтримувала унію з Римом. Гетьман Петро Сагайдачний вступив до братства, що ними опікувалося, разом
         з усім Військом Запорозьким, а 1620 року його люди охороняли висвячення нових православних єпископів. Козацтво
-        здобуло ідею, за яку варто воювати. Від 1632 року Петро Могила перебудував школу на єзуїтський зразок, із
-        латиною, риторикою та філософією. Вона виховала тих, хто керуватиме Гетьманщиною, зокрема Івана Мазепу й Пилипа
-        Орлика.
+        здобуло ідею, за яку варто воювати. Від 1632 року Петро Могила реформував школу на єзуїтський зразок, із
+        латиною, риторикою та філософією. Могилянська академія виховала тих, хто керуватиме Гетьманщиною, зокрема Івана
+        Мазепу й Пилипа Орлика.
     lookFor:
       en: >-
         In the courtyard find the Old Academic Building, whose ground floor was paid for by Mazepa.
@@ -311,7 +322,7 @@ places:
     lng: 32.64914
     role:
       en: >-
-        In 1648 Khmelnytsky allied with the Crimean khan and destroyed three Polish armies. Peasants rose behind him,
+        In 1648 Khmelnytsky allied with the Crimean khan and routed three Polish armies. Peasants rose behind him,
         killing landlords, Catholic clergy and many thousands of Jews. By the year’s end he ruled the middle Dnipro, and
         he governed it from the small border town where he had served as a captain. Envoys from Muscovy, Sweden,
         Transylvania and the sultan waited on him below this hill. After his death the state split in the civil wars
@@ -320,10 +331,9 @@ places:
       uk: >-
         1648 року Хмельницький уклав союз із кримським ханом і розгромив три польські армії. За ним піднялися селяни,
         вбиваючи панів, католицьке духівництво й багато тисяч євреїв. До кінця року він володів Середньою
-        Наддніпрянщиною і правив нею з прикордонного містечка, де колись був сотником. Під цією горою на прийом до нього
-        чекали посли Московії, Швеції, Трансильванії та султана. Після його смерті держава розкололася в усобицях,
-        відомих як Руїна. Османське військо облягало Чигирин 1677 року, повернулося 1678-го й лишило від нього купу
-        каміння.
+        Наддніпрянщиною і правив нею з прикордонного містечка, де колись був сотником. Під цією горою він приймав послів
+        Московії, Швеції, Трансильванії та султана. Після його смерті держава розкололася в усобицях, відомих як Руїна.
+        Османське військо облягало Чигирин 1677 року, повернулося 1678-го й лишило від нього купу каміння.
     lookFor:
       en: >-
         Climb Castle Hill to the Doroshenko Bastion and look down on the hetman’s compound beside the river Tiasmyn.
@@ -331,11 +341,11 @@ places:
         Підніміться на Замкову гору до бастіону Дорошенка й погляньте згори на гетьманську резиденцію біля Тясмину.
     reconstruction:
       en: >-
-        The hetman’s residence is a conjectural reconstruction of the 2000s. The bastion on the hill was rebuilt over
-        excavated remains in the same period.
+        The hetman’s residence is a conjectural reconstruction, begun in the 2000s. The bastion on the hill was rebuilt
+        over excavated remains in the same period.
       uk: >-
-        Гетьманська резиденція — гіпотетична реконструкція 2000-х років. Тоді ж на розкопаних залишках відбудували
-        бастіон на горі.
+        Гетьманська резиденція — гіпотетична реконструкція, розпочата у 2000-х. Тоді ж на розкопаних залишках
+        відбудували бастіон на горі.
     access:
       asOf: '2025-12'
       note:
@@ -427,10 +437,9 @@ places:
         уже загинув, а шістнадцятирічний Юрій не зміг утримати полковників укупі.
     lookFor:
       en: >-
-        Compare the church’s west gable with its picture on the old five-hryvnia note, then look for the loopholes.
+        Compare the church’s gable with its picture on the old five-hryvnia note, then look for the loopholes.
       uk: >-
-        Порівняйте західний фронтон церкви з його зображенням на старій п’ятигривневій банкноті, а тоді відшукайте
-        бійниці.
+        Порівняйте фронтон церкви з його зображенням на старій п’ятигривневій банкноті, а тоді відшукайте бійниці.
     uncertainty:
       level: uncertain
       note:
@@ -467,16 +476,16 @@ places:
       en: >-
         In December 1648 Khmelnytsky rode into Kyiv, where students hailed him as a Moses who had freed his people from
         Polish bondage. Soon afterwards he began to speak of himself as the ruler of Rus’. The statue outside Saint
-        Sophia shows what the Russian Empire later made of him. Mikhail Mikeshin’s first design had the horse trampling
-        a Polish noble, a Jesuit and a Jew; these figures were dropped, but the plinth was inscribed to a Russia “one
-        and indivisible”. Those words are long gone. Ukrainians have claimed the same horseman as the founder of their
-        state.
+        Sophia shows what the Russian Empire later made of him. Mikhail Mikeshin’s first design had the horse driving a
+        Polish noble, a Jesuit and a Jew off a cliff; these figures were dropped, but the plinth was inscribed to a
+        Russia “one and indivisible”. Those words are long gone. Ukrainians have claimed the same horseman as the
+        founder of their state.
       uk: >-
         У грудні 1648 року Хмельницький в’їхав до Києва, і спудеї вітали його як Мойсея, що визволив свій народ із
         польської неволі. Невдовзі він заговорив про себе як про володаря Русі. Пам’ятник біля Софії показує, що зробила
-        з нього згодом Російська імперія. У першому проєкті Михайла Микешина кінь топтав польського шляхтича, єзуїта та
-        єврея; від цих фігур відмовилися, але на постаменті з’явився напис про «єдину неподільну Росію». Тих слів давно
-        немає. Українці бачать у тому самому вершникові засновника своєї держави.
+        з нього згодом Російська імперія. У першому проєкті Михайла Микешина кінь скидав зі скелі польського шляхтича,
+        єзуїта та єврея; від цих фігур відмовилися, але на постаменті з’явився напис про «єдину неподільну Росію». Тих
+        слів давно немає. Українці бачать у тому самому вершникові засновника своєї держави.
     lookFor:
       en: >-
         Notice how small the rough granite plinth is for the horse: the money ran out, and stone left over from a bridge
@@ -489,10 +498,11 @@ places:
       note:
         en: >-
           Russian missiles and drones strike Kyiv often and many governments advise against travel, so check opening
-          hours and take shelter during alerts.
+          hours and take shelter during alerts. The statue was boxed in against blasts in 2022 and may still be hidden.
         uk: >-
           Росія часто б’є по Києву ракетами й дронами, і чимало урядів радять утриматися від поїздок, тож уточнюйте
-          години роботи, а під час тривоги йдіть в укриття.
+          години роботи, а під час тривоги йдіть в укриття. 2022 року пам’ятник закрили захисною конструкцією, тож його
+          може бути не видно.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Bohdan Khmelnytsky Monument, Kyiv”'
@@ -517,15 +527,22 @@ places:
         was beheaded.
       uk: >-
         Ніжин був осередком одного з найбільших полків, яким командували шурини Хмельницького Іван і Василь Золотаренки,
-        і тутешні козаки хотіли мати відповідний храм. Будівничі взяли план, найкраще знайомий сільським теслям, — хрест
-        із верхом над кожним раменом і п’ятим посередині, — і втілили його в цеглі. Собор став взірцем для всієї
-        Гетьманщини. У політиці велося гірше. На Чорній раді під містом 1663 року козацька чернь вигукнула гетьманом
+        і тутешні козаки хотіли мати гідний полку храм. Будівничі взяли план, найкраще знайомий сільським теслям, —
+        хрест із верхом над кожним раменом і п’ятим посередині, — і втілили його в цеглі. Собор став взірцем для всієї
+        Гетьманщини. У політиці велося гірше. На Чорній раді під містом 1663 року козацька чернь проголосила гетьманом
         московського ставленика, а Василеві Золотаренку, одному з переможених, відтяли голову.
     lookFor:
       en: >-
         Walk all the way round: the four arms are so alike that the church has no real front or back.
       uk: >-
         Обійдіть собор довкола: чотири його рамена такі схожі, що він не має ні справжнього чола, ні тилу.
+    uncertainty:
+      level: uncertain
+      note:
+        en: >-
+          The brick cathedral is dated either to 1655–1658, under the Zolotarenkos, or to 1668.
+        uk: >-
+          Мурований собор датують або 1655–1658 роками, часом Золотаренків, або 1668 роком.
     reconstruction:
       en: >-
         Later additions were removed and the Baroque domes and façade ornament recreated in a restoration of the late
@@ -569,14 +586,15 @@ places:
         католицтво і став найлютішим ворогом козаків. Коли таких магнатів змело повстання, роль меценатів перебрали
         гетьмани. Іван Самойлович заклав Преображенський собор 1684 року, запросивши віленського майстра Йогана
         Баптиста, який поєднав давньоруський банний храм із західною базилікою. Через три роки на Самойловича донесла
-        власна старшина, і його заслали до Сибіру. Завершив будову той, хто найбільше виграв від його падіння, — новий
-        гетьман Іван Мазепа.
+        власна старшина, і його заслали до Сибіру. Завершив будівництво той, хто найбільше виграв від його падіння, —
+        новий гетьман Іван Мазепа.
     lookFor:
       en: >-
-        Look closely at the stucco on the cathedral walls, where folk flowers and tendrils spread among the classical
-        pilasters.
+        Look closely at the 18th-century stucco on the cathedral walls, where folk flowers and tendrils spread among the
+        classical pilasters.
       uk: >-
-        Придивіться до ліплення на стінах собору: між класичними пілястрами в’ються народні квіти й пагони.
+        Придивіться до ліплення XVIII століття на стінах собору: між класичними пілястрами в’ються квіти й пагони в
+        народному дусі.
     access:
       asOf: '2025-12'
       note:
@@ -592,7 +610,7 @@ places:
         url: https://en.wikipedia.org/wiki/Mhar_Monastery
     works: [eyewitness-chronicle, tairova-yakovleva-2020]
   - id: upper-lavra-kyiv
-    title: { en: 'Kyiv Pechersk Lavra: the Upper Lavra', uk: 'Києво-Печерська лавра: Верхня лавра' }
+    title: { en: Kyiv Pechersk Lavra (Upper Lavra), uk: Києво-Печерська лавра (Верхня) }
     locality: { en: Kyiv, uk: Київ }
     date: { en: 1690s–1745, uk: 1690-ті – 1745 }
     country: UA
@@ -606,14 +624,14 @@ places:
         holiest place in Ukraine. He paid for the Lavra’s circuit of walls, the church of All Saints over its north gate
         and the renewal of its 11th-century cathedral. By dressing the monuments of Rus’ in Baroque gables and gilded
         domes, he presented the hetmans as heirs of the old princes of Kyiv. After he broke with the tsar in 1708, the
-        Church placed him under anathema, and for two centuries he was ritually cursed in buildings that he had paid
-        for.
+        Russian Church placed him under anathema on Peter I’s orders, and for two centuries he was ritually cursed in
+        churches built with his money.
       uk: >-
         Мазепа правив двадцять один рік, став одним із найбагатших людей Східної Європи й щедро витрачався на найбільшу
-        святиню України. Його коштом зведено лаврські мури, церкву Всіх Святих над північною брамою та оновлено собор XI
+        святиню України. Його коштом зведено лаврські мури й церкву Всіх Святих над північною брамою, оновлено собор XI
         століття. Вбираючи пам’ятки Русі в барокові фронтони й золочені бані, він показував гетьманів спадкоємцями
-        давніх київських князів. Коли 1708 року він порвав із царем, церква наклала на нього анафему, і два століття
-        його врочисто проклинали у храмах, збудованих на його ж гроші.
+        давніх київських князів. Коли 1708 року він порвав із царем, російська церква з наказу Петра I наклала на нього
+        анафему, і два століття його врочисто проклинали у храмах, збудованих на його ж гроші.
     lookFor:
       en: >-
         On the church of All Saints over the Economic Gate, find Mazepa’s coat of arms, once effaced and now restored.
@@ -627,14 +645,16 @@ places:
         Успенський собор підірвано в листопаді 1941 року й відбудовано в 1998–2000 роках. Мури, надбрамні церкви та
         Велика дзвіниця автентичні.
     access:
-      asOf: '2025-12'
+      asOf: '2026-06'
       note:
         en: >-
           Russian missiles and drones strike Kyiv often and many governments advise against travel, so check opening
-          hours and take shelter during alerts.
+          hours and take shelter during alerts. A Russian strike on 15 June 2026 set fire to the roof of the Dormition
+          Cathedral, which now has a temporary covering; ask the Lavra reserve what is open.
         uk: >-
           Росія часто б’є по Києву ракетами й дронами, і чимало урядів радять утриматися від поїздок, тож уточнюйте
-          години роботи, а під час тривоги йдіть в укриття.
+          години роботи, а під час тривоги йдіть в укриття. 15 червня 2026 року від російського удару загорівся дах
+          Успенського собору, і тепер храм має тимчасове покриття; дізнайтеся в заповіднику, що відкрито.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Kyiv: Saint-Sophia Cathedral and Related Monastic Buildings, Kyiv-Pechersk Lavra”'
@@ -751,10 +771,10 @@ places:
         in 1715, Mazepa was dead and a Russian minister was supervising his successor.
       uk: >-
         Лизогуби збудували цю церкву на пам’ять про полковника Якова та чернігівських козаків, які 1696 року здобували
-        для Петра I османський Азов. Вона самотою стоїть на мисі над київським шляхом і доводить до довершеності задум,
-        уперше випробуваний у Ніжині: п’ять гранчастих веж тісно зімкнулися, і кожна всередині відкрита аж до бані.
-        Перемога, яку вона вшановує, припала на роки, коли цар і гетьман приятелювали. Коли 1715 року храм освятили,
-        Мазепи вже не було серед живих, а за його наступником наглядав російський міністр.
+        для Петра I османський Азов. Вона самотою стоїть на мисі над київським шляхом і сповна розвиває задум, уперше
+        випробуваний у Ніжині: п’ять гранчастих веж тісно зімкнулися, і кожна всередині відкрита аж до бані. Перемога,
+        яку вона вшановує, припала на роки, коли цар і гетьман приятелювали. Коли 1715 року храм освятили, Мазепи вже не
+        було серед живих, а за його наступником наглядав російський міністр.
     lookFor:
       en: >-
         Approach from the Kyiv road and watch the five gilded domes merge and separate as your angle changes.
@@ -852,11 +872,11 @@ places:
         Зайдіть у крипту під дерев’яною Воскресенською церквою, де перепоховано останки, знайдені під час розкопок.
     reconstruction:
       en: >-
-        The timber walls, towers, church and hetman’s house were built in 2008 on the original site, using excavated
-        plans and analogies.
+        The timber walls, towers and church and the masonry hetman’s house were built in 2008 on the original site,
+        using excavated plans and analogies.
       uk: >-
-        Дерев’яні стіни, вежі, церкву та гетьманський будинок зведено 2008 року на первісному місці за даними розкопок і
-        аналогіями.
+        Дерев’яні стіни, вежі й церкву та мурований гетьманський будинок зведено 2008 року на первісному місці за даними
+        розкопок і аналогіями.
     access:
       asOf: '2025-12'
       note:
@@ -894,20 +914,22 @@ places:
         great power and settled the Hetmanate’s future: its rulers never again had a foreign policy of their own.
       uk: >-
         Шведське військо, що пішло тут у наступ улітку 1709 року, втратило обоз, пережило найлютішу на людській пам’яті
-        зиму й мало обмаль пороху. Пораненого в ногу Карла XII носили на ношах. Його піхота позбулася третини сил,
+        зиму й мало обмаль пороху. Пораненого в ногу Карла XII носили на ношах. Його піхота втратила третину сил,
         пробиваючись крізь лінію російських редутів, потім рушила на значно численнішого ворога й до полудня була
         розгромлена. Козаки стояли по обидва боки й у самому бою майже не брали участі. Цей день зробив Росію великою
         державою і вирішив долю Гетьманщини: відтоді її правителі вже не вели власної зовнішньої політики.
     lookFor:
       en: >-
-        Follow the granite obelisks that mark the redoubts to see how the line split the Swedish advance.
+        Follow the granite obelisks that mark the presumed sites of the redoubts to see how the line split the Swedish
+        advance.
       uk: >-
-        Пройдіть уздовж гранітних обелісків на місцях редутів, щоб зрозуміти, як ця лінія розсікла шведський наступ.
+        Пройдіть уздовж гранітних обелісків на ймовірних місцях редутів, щоб зрозуміти, як ця лінія розсікла шведський
+        наступ.
     reconstruction:
       en: >-
-        The earthwork redoubts on the field are replicas, made for the 1909 bicentenary and later.
+        The two full-size earthwork redoubts on the field are replicas, built in 1953 and 2009.
       uk: >-
-        Земляні редути на полі — реконструкції, споруджені до двохсотріччя битви 1909 року й пізніше.
+        Два земляні редути в натуральну величину — реконструкції 1953 і 2009 років.
     access:
       asOf: '2025-12'
       note:
@@ -936,20 +958,25 @@ places:
         Süleyman the Magnificent after 1538. Mazepa died in nearby Varnița that autumn. In April 1710 the exiles elected
         his chancellor, Pylyp Orlyk, and made him sign terms. The hetman was to consult a general council three times a
         year, keep the treasury separate from his own purse and stop officers from exploiting ordinary people. The
-        document, often called Ukraine’s first constitution, never governed the country. Orlyk spent thirty years
-        wandering Europe in search of an army.
+        document, often called Ukraine’s first constitution, never took effect in the Hetmanate. Orlyk spent thirty
+        years wandering Europe in search of an army.
       uk: >-
         Карл і Мазепа втекли степом під захист цієї османської фортеці на Дністрі, зведеної для Сулеймана Пишного після
         1538 року. Тієї ж осені Мазепа помер у сусідній Варниці. У квітні 1710 року вигнанці обрали гетьманом його
         генерального писаря Пилипа Орлика й уклали з ним угоду. Гетьман мав тричі на рік скликати Генеральну раду, не
         змішувати військовий скарб із власним і не дозволяти старшині визискувати простий люд. Цей документ, який часто
-        називають першою українською конституцією, так і не став законом для всієї країни. Орлик тридцять років блукав
+        називають першою українською конституцією, так і не набув чинності в Гетьманщині. Орлик тридцять років блукав
         Європою в пошуках війська.
     lookFor:
       en: >-
         From the citadel towers, look north along the Dnister towards Varnița, where the exiles camped.
       uk: >-
         З веж цитаделі погляньте на північ уздовж Дністра, у бік Варниці, де стояли табором вигнанці.
+    reconstruction:
+      en: >-
+        The citadel has been heavily restored since 2008, and the tiled roofs of its towers are new.
+      uk: >-
+        Від 2008 року цитадель ґрунтовно відбудовують; черепичні дахи її веж нові.
     access:
       asOf: '2025-12'
       note:
@@ -984,15 +1011,15 @@ places:
         The Zaporozhians ordered their greatest church just as their world was ending. A self-taught master, Yakym
         Pohrebniak, proposed nine timber towers arranged three by three, a design that legend says came to him in a
         dream. In June 1775, with the Crimean frontier no longer needing guards, Catherine II’s troops destroyed the
-        last Sich, and its leader Petro Kalnyshevsky was sent to a cell on the White Sea. The Cossacks of this
+        last Sich, and its leader Petro Kalnyshevsky was sent to a cell on the Solovetsky Islands. The Cossacks of this
         settlement finished the building anyway, in about 1778. It is the only wooden church with nine domes that
         survives in Ukraine.
       uk: >-
         Запорожці замовили свій найбільший храм саме тоді, коли їхній світ добігав кінця. Майстер-самоук Яким Погребняк
         запропонував дев’ять дерев’яних верхів, по три в ряд; за легендою, цей задум явився йому уві сні. У червні 1775
         року, коли кримський кордон уже не потребував сторожі, війська Катерини II зруйнували останню Січ, а кошового
-        Петра Калнишевського запроторили до соловецької келії. Козаки цієї слободи все ж завершили будову близько 1778
-        року. Це єдина дев’ятиверха дерев’яна церква, що збереглася в Україні.
+        Петра Калнишевського запроторили до соловецької келії. Козаки цієї слободи все ж завершили будівництво близько
+        1778 року. Це єдина дев’ятиверха дерев’яна церква, що збереглася в Україні.
     lookFor:
       en: >-
         Try to count all nine domes from one spot; from most angles some hide behind the others.
@@ -1037,11 +1064,11 @@ places:
         Cameron. He died in 1803, before he could move in.
       uk: >-
         Кирило Розумовський змалку пас худобу, аж поки його брат, придворний співак, не став фаворитом імператриці
-        Єлизавети. 1750 року двадцятидворічного Кирила зробили гетьманом. До уряду він поставився серйозніше, ніж від
-        нього чекали: реформував суди й задумав університет у Батурині. Коли старшина запропонувала зробити гетьманство
-        спадковим, Катерина II 1764 року змусила його зректися булави й написала, що має зникнути сама назва гетьманів.
-        У 1780-х скасували й полки. На схилі віку він повернувся сюди і звів цей палац, проєкт якого приписують Чарлзові
-        Камерону. Оселитися в ньому Розумовський не встиг: він помер 1803 року.
+        Єлизавети. 1750 року двадцятидворічного Кирила зробили гетьманом. До цієї посади він поставився серйозніше, ніж
+        від нього чекали: реформував суди й задумав університет у Батурині. Коли старшина запропонувала зробити
+        гетьманство спадковим, Катерина II 1764 року змусила його зректися булави й написала, що має зникнути сама назва
+        гетьманів. У 1780-х скасували й полки. На схилі віку він повернувся сюди і звів цей палац, проєкт якого
+        приписують Чарлзові Камерону. Оселитися в ньому Розумовський не встиг: він помер 1803 року.
     lookFor:
       en: >-
         Stand behind the Ionic columns and look over the Seim: nothing in this architecture is Cossack any longer.
