@@ -55,7 +55,7 @@ chapters:
     title: { en: Boyko and Hutsul highlands, uk: Бойківські та гуцульські верховини }
     summary:
       en: >-
-        Higher up, each people has its own silhouette. The Boykos raise three stepped towers with the tallest in the
+        Higher up, each district has its own silhouette. The Boykos raise three stepped towers with the tallest in the
         middle; the Hutsuls build in the shape of a cross.
       uk: >-
         Вище в горах кожен край має свій силует. Бойки ставлять три ступінчасті верхи з найвищим посередині, а гуцули
@@ -111,7 +111,7 @@ bibliography:
     citation: 'Alexandru Baboș, Tracing a Sacred Building Tradition: Wooden Churches, Carpenters and Founders in Maramureș until the Turn of the 18th Century (Lund University, 2004)'
 places:
   - id: haczow-church
-    title: { en: Church of the Assumption, uk: Костел Успіння Діви Марії }
+    title: { en: Church of the Assumption, uk: Костел Внебовзяття Діви Марії }
     locality: { en: Haczów, uk: Гачів }
     date: { en: c. 1459, uk: бл. 1459 }
     country: PL
@@ -136,9 +136,10 @@ places:
         східні церкви розділять його натроє.
     lookFor:
       en: >-
-        Look under the eaves of the chancel for beam ends carved into human faces.
+        Look under the eaves on the south side of the chancel for four beam ends carved into human faces.
       uk: >-
-        Пошукайте під звисом даху пресвітерія кінці балок, вирізьблені у вигляді людських облич.
+        Пошукайте під звисом даху на південній стіні пресвітерія чотири кінці балок, вирізьблені у вигляді людських
+        облич.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Wooden Churches of Southern Małopolska”'
@@ -165,17 +166,16 @@ places:
     role:
       en: >-
         The same Gothic carpentry crossed the mountains to Orava, on the trade road between Poland and Hungary. This
-        small fir church in the town cemetery keeps its medieval walls and roof frame, while its interior records every
+        small log church in the town cemetery keeps its medieval walls and roof frame, while its interior records every
         change of faith since. Protestants held it in the 17th century, when the nave gained a panelled ceiling painted
         with flowers; the pulpit dates from 1654. With the Catholics’ return came a Baroque altar crowded with saints.
-        What survives of the Gothic altarpiece has gone to museums, its central Lamentation to Budapest in 1919.
+        The Gothic altarpiece was broken up, and its central Lamentation went to a Budapest museum in 1919.
       uk: >-
         Те саме готичне теслярство перейшло через гори на Ораву, якою пролягав торговий шлях між Польщею та Угорщиною.
-        Невеликий ялицевий костел на міському цвинтарі зберіг середньовічні стіни та крокви, а його інтер’єр пам’ятає
-        всі пізніші зміни віри. У XVII столітті храм належав протестантам, і тоді нава дістала касетонну стелю,
-        розмальовану квітами; амвон датовано 1654 роком. З поверненням католиків з’явився бароковий вівтар, на якому
-        тісно від святих. Рештки готичного вівтаря розійшлися по музеях: його центральне «Оплакування» 1919 року
-        потрапило до Будапешта.
+        Невеликий зрубний костел на міському цвинтарі зберіг середньовічні стіни та крокви, а його інтер’єр пам’ятає всі
+        пізніші зміни віри. У XVII столітті храм належав протестантам, і тоді нава дістала касетонну стелю, розмальовану
+        квітами; амвон датовано 1654 роком. З поверненням католиків з’явився бароковий вівтар, на якому тісно від
+        святих. Готичний вівтар розібрали, і його центральне «Оплакування» 1919 року потрапило до будапештського музею.
     lookFor:
       en: >-
         Compare the painted flowers on the nave ceiling, no two alike, with the starry sky over the altar.
@@ -224,10 +224,11 @@ places:
         Станьте під відкритою знизу вежею й погляньте вгору на її каркас із похилих стовпів і розкосів.
     reconstruction:
       en: >-
-        The parts lost in the First World War were rebuilt from 1918 onwards, and few of the old furnishings survive.
+        Little more than a skeleton was left in 1915. The church was rebuilt from 1918 and its arcades reconstructed in
+        the 1950s; few of the old furnishings survive.
       uk: >-
-        Частини, утрачені під час Першої світової війни, відбудовували від 1918 року; з давнього опорядження збереглося
-        небагато.
+        1915 року від костелу лишився майже самий кістяк. Його відбудовували від 1918 року, а піддашшя відтворили в
+        1950-х; з давнього опорядження збереглося небагато.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Wooden Churches of Southern Małopolska”'
@@ -282,8 +283,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Dreven%C3%BD_kostol_Hronsek.JPG
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Dreven%C3%BD_kostol_Hronsek.JPG?width=1280
   - id: potelych-church
-    title: { en: Church of the Holy Spirit, uk: Церква Зіслання Святого Духа }
-    locality: { en: Potelych, uk: Потелич }
+    title: { en: Holy Spirit Church in Potelych, uk: Церква Святого Духа в Потеличі }
     date: { en: '1502', uk: '1502' }
     country: UA
     kind: wooden-church
@@ -296,13 +296,13 @@ places:
         predecessor. It is the oldest wooden church in the Lviv region and shows the Eastern plan at its plainest: a
         room for the women, a larger nave for the men and a sanctuary, with the nave’s logs stepping inwards to form a
         pyramid. Between the 1620s and 1640s local painters covered the walls with the Passion. They worked in the years
-        before Khmelnytsky’s rising, and gave the sufferings of Christ the faces and gestures of their own neighbours.
+        before Khmelnytsky’s rising, and gave the people of the Gospel the faces and gestures of their own neighbours.
       uk: >-
-        Потелич був містом гончарів, і, за переказом, саме вони 1502 року оплатили цю церкву замість спаленої татарами.
-        Це найдавніший дерев’яний храм Львівщини, і східний план постає тут у найпростішому вигляді: бабинець для жінок,
-        більша нава для чоловіків і вівтар, причому вінці нави, поступово звужуючись, утворюють намет. У 1620–1640-х
-        роках місцеві малярі вкрили стіни сценами Страстей. Працюючи напередодні повстання Хмельницького, вони надали
-        учасникам євангельської драми облич і жестів власних сусідів.
+        Потелич був містом гончарів, і, за переказом, саме їхнім коштом 1502 року звели цю церкву замість спаленої
+        татарами. Це найдавніший дерев’яний храм Львівщини, і східний план постає тут у найпростішому вигляді: бабинець
+        для жінок, більша нава для чоловіків і вівтар, причому вінці нави, поступово звужуючись, утворюють намет. У
+        1620–1640-х роках місцеві малярі вкрили стіни сценами Страстей. Працюючи напередодні повстання Хмельницького,
+        вони надали учасникам євангельської драми облич і жестів власних сусідів.
     lookFor:
       en: >-
         On the north wall of the nave, read the Passion frame by frame, in rows like the pages of a picture book.
@@ -332,8 +332,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:The_Church_of_the_Holy_Spirit.JPG
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/The_Church_of_the_Holy_Spirit.JPG?width=1280
   - id: radruz-church
-    title: { en: Saint Paraskeva’s Church, uk: Церква Святої Параскеви }
-    locality: { en: Radruż, uk: Радруж }
+    title: { en: Saint Paraskeva’s in Radruż, uk: Церква Святої Параскеви в Радружі }
     date: { en: Late 16th century, uk: Кінець XVI ст. }
     country: PL
     kind: wooden-church
@@ -383,8 +382,7 @@ places:
         url: https://whc.unesco.org/en/list/1424
     works: [buxton-1981]
   - id: rohatyn-holy-spirit-church
-    title: { en: Church of the Holy Spirit, uk: Церква Святого Духа }
-    locality: { en: Rohatyn, uk: Рогатин }
+    title: { en: Holy Spirit Church in Rohatyn, uk: Церква Святого Духа в Рогатині }
     date: { en: Probably 16th century, uk: 'Імовірно, XVI ст.' }
     country: UA
     kind: wooden-church
@@ -449,27 +447,27 @@ places:
         needed a church in the 1650s it is said to have paid in salt for one from the village of Nadiiv, and hauled it
         home with oxen. The carpenter Hryhorii Teslia gave it its present form, with three swelling domes on octagons
         and an arcaded gallery leading to an upper chapel. Then Stefan Medytsky and his assistants painted almost every
-        surface inside. The plain pyramids of Potelych had become a Baroque as confident as any in brick.
+        surface inside. The plain pyramids of Potelych had grown into a Baroque equal to any in brick.
       uk: >-
         Зрубну будівлю можна розібрати й продати. Дрогобич жив із солеваріння, і коли в 1650-х передмістю солеварів
         знадобилася церква, її, за переказом, виміняли на сіль у селі Надієві та привезли волами. Теперішнього вигляду
         храмові надав майстер Григорій Тесля: три пишні бані на восьмериках і аркадна галерея, що веде до горішньої
         каплиці. Потім Стефан Медицький із помічниками розписав усередині майже кожну поверхню. Прості намети Потелича
-        перетворилися тут на бароко, не менш упевнене за муроване.
+        перетворилися тут на бароко, що не поступається мурованому.
     lookFor:
       en: >-
         Stand in the middle of the nave and look up to where the painted square turns into an octagon and then a dome.
       uk: >-
         Станьте посеред нави й погляньте вгору, де розписаний четверик переходить у восьмерик, а той у баню.
     uncertainty:
-      level: uncertain
+      level: disputed
       note:
         en: >-
-          The age of the timbers brought from Nadiiv is unclear; the first building is variously placed in the late 15th
-          or the 16th century.
+          Tradition dates the first building to about 1500, but tree rings show that the sampled timbers were felled in
+          the 1590s. Historians disagree on how much of the church came from Nadiiv.
         uk: >-
-          Вік зрубів, привезених із Надієва, точно не відомий: первісну будівлю відносять то до кінця XV, то до XVI
-          століття.
+          Традиція відносить первісну будівлю приблизно до 1500 року, проте річні кільця свідчать, що досліджену
+          деревину зрубано в 1590-х. Історики сперечаються, яка частина церкви походить із Надієва.
     access:
       asOf: '2025-12'
       note:
@@ -488,8 +486,7 @@ places:
         url: https://en.wikipedia.org/wiki/St._George%27s_Church,_Drohobych
     works: [buxton-1981, prybieha-carpathian-churches]
   - id: uzhok-church
-    title: { en: Saint Michael’s Church, uk: Церква Святого Михаїла }
-    locality: { en: Uzhok, uk: Ужок }
+    title: { en: Saint Michael’s in Uzhok, uk: Михайлівська церква в Ужку }
     date: { en: '1745', uk: '1745' }
     country: UA
     kind: wooden-church
@@ -500,16 +497,16 @@ places:
       en: >-
         Most village carpenters are anonymous, but two are known here: Pavlo Toniv of Bitlia and Ivan Tsyhanyn of
         Tykhyi, who finished this church below the Uzhok Pass in 1745. They came from opposite sides of the watershed,
-        and so does their design. The great stepped roof over the nave is Boyko, while the square bell tower above the
-        entrance belongs to the valleys running down to Hungary. A broad skirt of shingles ties the parts together.
+        and their design draws on both. The great stepped roof over the nave is Boyko, while the square bell tower above
+        the entrance belongs to the valleys running down to Hungary. A broad skirt of shingles ties the parts together.
         Villagers say that the church first stood higher up the slope, and was brought down to spare old people the
         climb.
       uk: >-
         Сільські теслі здебільшого безіменні, але тут відомі двоє: Павло Тонів із Бітлі та Іван Циганин із Тихого, які
-        1745 року завершили цю церкву під Ужоцьким перевалом. Вони походили з різних боків вододілу, як і їхній задум.
-        Великий ступінчастий верх над навою бойківський, а чотиригранна вежа-дзвіниця над входом властива долинам, що
-        збігають до Угорщини. Широке ґонтове опасання зв’язує всі частини докупи. У селі кажуть, що спершу церква стояла
-        вище на схилі, а вниз її перенесли, щоб старим людям не доводилося дертися вгору.
+        1745 року завершили цю церкву під Ужоцьким перевалом. Майстри походили з різних боків вододілу й поєднали звичаї
+        обох. Великий ступінчастий верх над навою бойківський, а чотиригранна вежа-дзвіниця над входом властива долинам,
+        що збігають до Угорщини. Широке ґонтове опасання зв’язує всі частини докупи. У селі кажуть, що спершу церква
+        стояла вище на схилі, а вниз її перенесли, щоб старим людям не доводилося дертися вгору.
     lookFor:
       en: >-
         Look beneath the lowest roof at the brackets that carry it, which are simply wall logs left long and cut in
@@ -585,8 +582,7 @@ places:
         url: https://en.wikipedia.org/wiki/Kryvka_Church
     works: [buxton-1981, prybieha-carpathian-churches]
   - id: smolnik-church
-    title: { en: Saint Michael’s Church, uk: Церква Святого Михаїла }
-    locality: { en: Smolnik, uk: Смільник }
+    title: { en: Saint Michael’s in Smolnik, uk: Михайлівська церква у Смільнику }
     date: { en: '1791', uk: '1791' }
     country: PL
     kind: wooden-church
@@ -753,8 +749,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Bodru%C5%BEal%2C_cerkiew_%C5%9Bw._Miko%C5%82aja%2C_widok_ze_strony_po%C5%82udniowej.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Bodru%C5%BEal%2C_cerkiew_%C5%9Bw._Miko%C5%82aja%2C_widok_ze_strony_po%C5%82udniowej.jpg?width=1280
   - id: ladomirova-church
-    title: { en: Saint Michael’s Church, uk: Церква Святого Михаїла }
-    locality: { en: Ladomirová, uk: Ладомирова }
+    title: { en: Saint Michael’s in Ladomirová, uk: Михайлівська церква в Ладомировій }
     date: { en: '1742', uk: '1742' }
     country: SK
     kind: wooden-church
@@ -767,19 +762,18 @@ places:
         At Ladomirová they piled up tiered roofs, little lanterns and onion bulbs, and finished each tower with an iron
         cross. The iconostasis, of about the same date, surrounds its saints with carved vines and acanthus. The village
         lies on the road from the Dukla Pass, where one of the costliest mountain battles of the Second World War was
-        fought in 1944. The church and some of its icons were badly damaged, and repaired two years later.
+        fought in 1944. Some of the icons were destroyed; the badly damaged church was repaired two years later.
       uk: >-
-        На 1742 рік лемківські теслі вже надивилися на барокові вежі міст і навчилися робити такі самі з ґонту. У
+        До 1742 року лемківські теслі вже надивилися на барокові вежі міст і навчилися робити такі самі з ґонту. У
         Ладомировій вони поставили один на одного ярусні дахи, ліхтарики й цибулясті маківки, а кожен верх завершили
         залізним хрестом. В іконостасі приблизно того самого часу святих оточують різьблені виноградні лози й акант.
         Село лежить на дорозі з Дуклянського перевалу, де 1944 року точилася одна з найкривавіших гірських битв Другої
-        світової війни. Церква й частина ікон тоді сильно потерпіли; через два роки храм полагодили.
+        світової війни. Частина ікон тоді загинула, а дуже пошкоджений храм через два роки полагодили.
     lookFor:
       en: >-
-        On the royal doors at the centre of the iconostasis, six medallions show the four evangelists and the
-        Annunciation.
+        In the nave, look up to where the square of log walls turns into an eight-sided vault, a rarity in this region.
       uk: >-
-        На царських вратах посередині іконостаса шість медальйонів зображують чотирьох євангелістів і Благовіщення.
+        У наві погляньте вгору: квадратний зруб переходить у восьмигранне склепіння, рідкісне в цьому краї.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Wooden Churches of the Slovak part of the Carpathian Mountain Area”'
@@ -795,8 +789,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Ladomirov%C3%A1%2C_cerkiew_%C5%9Bw._Micha%C5%82a_Archanio%C5%82a_%28HB2%29.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Ladomirov%C3%A1%2C_cerkiew_%C5%9Bw._Micha%C5%82a_Archanio%C5%82a_%28HB2%29.jpg?width=1280
   - id: brunary-church
-    title: { en: Saint Michael’s Church, uk: Церква Святого Михаїла }
-    locality: { en: Brunary, uk: Брунари }
+    title: { en: Saint Michael’s in Brunary, uk: Михайлівська церква у Брунарах }
     date: { en: 1797; enlarged 1831, uk: 1797; розширено 1831 }
     country: PL
     kind: wooden-church
@@ -810,9 +803,9 @@ places:
         making a long hall beneath the three traditional cupolas. An inscription in Cyrillic honours Emperor Francis I.
         The parish ended in 1947, when Poland’s communist government deported the remaining Lemkos to the north and west
         of the country in Operation Vistula. Roman Catholic settlers took over the building and kept its iconostasis,
-        and their use of it ensured its survival.
+        and because they used it, it survived.
       uk: >-
-        Під австрійською владою лемківські церкви дедалі більше уподібнювалися до латинських сусідів. Розширюючи храм у
+        Під австрійською владою лемківські церкви дедалі більше уподібнювалися до сусідніх костелів. Розширюючи храм у
         Брунарах у 1830–1831 роках, теслі об’єднали старий вівтар із навою, прибудували новий і настелили пласкі стелі,
         тож під трьома традиційними банями утворилася довга зала. Кириличний напис ушановує цісаря Франца I. Парафії не
         стало 1947 року, коли комуністична влада Польщі під час акції «Вісла» депортувала решту лемків на північ і захід
@@ -820,10 +813,10 @@ places:
         храм уцілів.
     lookFor:
       en: >-
-        Find the painted Crucifixion overhead in the nave, which marks where the iconostasis stood before the
-        enlargement.
+        Most of the wall painting dates from the late 19th century; look in the nave for fragments of the older Baroque
+        layer.
       uk: >-
-        Знайдіть угорі в наві мальоване Розп’яття: воно позначає місце, де іконостас стояв до розширення церкви.
+        Більшість стінопису походить із кінця XIX століття; пошукайте в наві фрагменти давнішого, барокового шару.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Wooden Tserkvas of the Carpathian Region in Poland and Ukraine”'
@@ -847,17 +840,17 @@ places:
       en: >-
         The Romanians of Maramureș included many petty nobles who farmed like peasants and founded churches like lords.
         Their Orthodox faith had little standing in the kingdom of Hungary, and they built in wood, borrowing the
-        steeple of Gothic town churches. This one, linked by tradition with the medieval lord Balc, shows the classic
+        steeple of Gothic town churches. This one, linked by tradition with the medieval voivode Balc, shows the classic
         form: a narrow vaulted nave under a double roof, with the tower riding on the ridge. Alexandru Ponehalschi
-        painted the interior in the later 18th century. The Ieud Codex, one of the early manuscripts in Romanian, is
-        said to have been found in its loft.
+        painted the interior in about 1782. The Ieud Codex, one of the early manuscripts in Romanian, is said to have
+        been found in its loft.
       uk: >-
         Серед румунів Мармарощини було чимало дрібних шляхтичів, які господарювали по-селянському, а церкви фундували
         по-панському. Їхня православна віра мала в Угорському королівстві небагато прав, і будували вони з дерева,
         запозичивши шпиль у готичних міських храмів. Ця церква, яку переказ пов’язує із середньовічним воєводою Балком,
-        має класичну форму: вузька склепінчаста нава під подвійним дахом і вежа верхи на гребені. У другій половині
-        XVIII століття інтер’єр розписав Александру Понехальський. Кажуть, що саме на її горищі знайшли Єудський кодекс,
-        один із ранніх рукописів румунською мовою.
+        має класичну форму: вузька склепінчаста нава під подвійним дахом і вежа верхи на гребені. Близько 1782 року
+        інтер’єр розписав Александру Понехальський. Кажуть, що саме на її горищі знайшли Єудський кодекс, один із ранніх
+        рукописів румунською мовою.
     lookFor:
       en: >-
         Just inside, find the ladder to the tower, notched from a single tree trunk.
@@ -880,9 +873,8 @@ places:
         url: https://en.wikipedia.org/wiki/Ieud_Hill_Church
     works: [buxton-1981, babos-2004]
   - id: barsana-old-church
-    title: { en: Church of the Presentation of the Virgin, uk: Церква Введення Богородиці }
-    locality: { en: Bârsana, uk: Бирсана }
-    date: { en: Early 18th century, uk: Початок XVIII ст. }
+    title: { en: Bârsana Old Church, uk: Стара церква в Бирсані }
+    date: { en: c. 1711, uk: бл. 1711 }
     country: RO
     kind: wooden-church
     backdrop: hills
@@ -890,17 +882,18 @@ places:
     lng: 24.05583
     role:
       en: >-
-        The noble priest Ioan Ștefanca and his sons built this little church for a monastery, in thanks for surviving
-        the plague of 1710. After the Habsburg authorities closed the monastery, the villagers carried the building to
-        Jbâr Hill and made it their parish church. In 1806 they hired Toader Hodor, who had clearly seen Baroque and
-        Rococo interiors. He glued strips of cloth over the joints, limewashed the oak, and painted garlands, scrolls
-        and figures in swirling motion. It is Central European court fashion, fitted into a room the size of a cottage.
+        The noble priest Ioan Ștefanca and his sons built this little church of the Presentation of the Virgin for a
+        monastery, in thanks for surviving the plague of 1710. After the Habsburg authorities closed the monastery, the
+        villagers carried the building to Jbâr Hill and made it their parish church. In 1806 they hired Toader Hodor,
+        who had clearly seen Baroque and Rococo interiors. He glued strips of cloth over the joints, limewashed the oak,
+        and painted garlands, scrolls and figures in swirling motion. It is Central European court fashion, fitted into
+        a room the size of a cottage.
       uk: >-
-        Священник-шляхтич Іоан Штефанка із синами збудував цю церковцю для монастиря на подяку за порятунок від чуми
-        1710 року. Коли габсбурзька влада закрила обитель, селяни перенесли храм на пагорб Жбир і зробили його
-        парафіяльним. 1806 року вони найняли Тоадера Ходора, який вочевидь бачив інтер’єри бароко й рококо. Він заклеїв
-        щілини смугами полотна, побілив дубові стіни вапном і намалював гірлянди, завитки та постаті у вихорі руху. Так
-        придворна мода Центральної Європи вмістилася в приміщенні завбільшки з хату.
+        Священник-шляхтич Іоан Штефанка із синами збудував цю церковцю Введення Богородиці для монастиря на подяку за
+        порятунок від чуми 1710 року. Коли габсбурзька влада закрила обитель, селяни перенесли храм на пагорб Жбир і
+        зробили його парафіяльним. 1806 року вони найняли Тоадера Ходора, який вочевидь бачив інтер’єри бароко й рококо.
+        Він заклеїв щілини смугами полотна, побілив дубові стіни вапном і намалював гірлянди, завитки та постаті у
+        вихорі руху. Так придворна мода Центральної Європи вмістилася в приміщенні завбільшки з хату.
     lookFor:
       en: >-
         Search the outer walls for the marks cut into the beams so that they could be put back in the right order.
@@ -910,9 +903,11 @@ places:
       level: uncertain
       note:
         en: >-
-          Accounts give either 1711 or 1720 for the building, and differ on whether it was moved once or twice.
+          Tree rings point to 1711, although 1720 is still often quoted. Accounts differ on whether the church was moved
+          once or twice.
         uk: >-
-          Будівництво датують то 1711, то 1720 роком; немає згоди й щодо того, переносили церкву один раз чи двічі.
+          Річні кільця вказують на 1711 рік, хоча досі часто називають 1720-й. Немає згоди щодо того, переносили церкву
+          один раз чи двічі.
     reconstruction:
       en: >-
         The church was taken apart and re-erected on this hill around 1806, when the two-storey porch was added.
@@ -930,9 +925,8 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:BarsanaMM2012_%28114%29.JPG
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/BarsanaMM2012_%28114%29.JPG?width=1280
   - id: desesti-church
-    title: { en: Saint Parascheva’s Church, uk: Церква Святої Параскеви }
-    locality: { en: Desești, uk: Десешть }
-    date: { en: '1770', uk: '1770' }
+    title: { en: Saint Paraskeva’s in Desești, uk: Церква Святої Параскеви в Десешті }
+    date: { en: c. 1770–1780, uk: бл. 1770–1780 }
     country: RO
     kind: wooden-church
     backdrop: mountains
@@ -940,17 +934,17 @@ places:
     lng: 23.85527
     role:
       en: >-
-        Ten years after the carpenters finished this church in the Mara valley, Radu Munteanu came to paint it, and his
-        work of 1780 survives almost complete. He was a villager himself, with a few strong colours and a gift for
-        telling a story. The women, who stood in the outer room, faced a Last Judgement in which the nations of the
-        world as Maramureș knew them wait in their own costumes: Jews, Turks, Tatars, Germans and Franks. The last Tatar
-        raid on the region, in 1717, was then still within living memory.
+        This church in the Mara valley was still new when Radu Munteanu came to paint it in 1780, and his work survives
+        almost complete. He was a villager himself, with a few strong colours and a gift for telling a story. The women,
+        who stood in the outer room, faced a Last Judgement in which the nations of the world as Maramureș knew them
+        wait in their own costumes: Jews, Turks, Tatars, Germans and Franks. The last Tatar raid on the region, in 1717,
+        was then still within living memory.
       uk: >-
-        Через десять років після того, як теслі завершили цю церкву в долині Мари, розписувати її прийшов Раду Мунтяну,
-        і його праця 1780 року збереглася майже повністю. Він і сам був селянином, мав кілька яскравих фарб і хист
-        оповідача. Жінки, які стояли в бабинці, бачили перед собою Страшний суд, де у своїх строях чекають вироку народи
-        світу, яким його знала Мармарощина: євреї, турки, татари, німці та франки. Останній татарський набіг на цей
-        край, 1717 року, старі люди тоді ще пам’ятали.
+        Ця церква в долині Мари була ще новою, коли 1780 року її взявся розписувати Раду Мунтяну, і його праця
+        збереглася майже повністю. Він і сам був селянином, мав кілька яскравих фарб і хист оповідача. Жінки, які стояли
+        в бабинці, бачили перед собою Страшний суд, де у своїх строях чекають вироку народи світу, яким його знала
+        Мармарощина: євреї, турки, татари, німці та франки. Останній татарський набіг на цей край, 1717 року, старі люди
+        тоді ще пам’ятали.
     lookFor:
       en: >-
         In the nave, find Sodom and Gomorrah, whose destruction is shown by painting the buildings upside down.
@@ -981,18 +975,18 @@ places:
     lng: 23.77115
     role:
       en: >-
-        Forty-nine families built this church, and when it was consecrated in 1811 each is said to have laid one coin
-        beneath the altar. They had finished the oak walls years earlier, then had to save up for a painter. With the
-        giant spire of neighbouring Șurdești in view, they chose proportion over record height, and covered the nave
-        with an unusual three-lobed vault. The tradition was near its end. Officials and bishops increasingly favoured
-        masonry, and in the 19th century villages that could afford brick pulled their old churches down. Most of those
-        that remain belonged to places too small or too poor.
+        Forty-nine families built this church, and forty-nine coins have been found in its altar with the record of its
+        consecration in 1811. The villagers had finished the oak walls years earlier, then had to save up for a painter.
+        With the giant spire of neighbouring Șurdești in view, they chose proportion over record height, and covered the
+        nave with an unusual three-lobed vault. The tradition was near its end. Officials and bishops increasingly
+        favoured masonry, and in the 19th century villages that could afford brick pulled their old churches down. Most
+        of those that remain belonged to places too small or too poor.
       uk: >-
-        Цю церкву збудували сорок дев’ять родин, і, за переказом, під час освячення 1811 року кожна поклала під престол
-        по монеті. Дубові стіни вони звели набагато раніше, а потім мусили збирати гроші на маляра. Маючи перед очима
+        Цю церкву збудували сорок дев’ять родин, і стільки ж монет знайшли в її престолі разом із грамотою про освячення
+        1811 року. Дубові стіни селяни звели набагато раніше, а потім мусили збирати гроші на маляра. Маючи перед очима
         велетенський шпиль сусіднього села Шурдешть, вони обрали не рекордну висоту, а пропорції, і перекрили наву
         незвичним трилопатевим склепінням. Традиція добігала кінця. Урядовці та єпископи дедалі більше схилялися до
-        мурованих храмів, і в XIX столітті села, яким було по кишені класти цеглу, розбирали старі церкви. Уціліли
+        мурованих храмів, і в XIX столітті села, яким вистачало коштів на цеглу, розбирали старі церкви. Уціліли
         здебільшого ті, чиї громади були замалі або забідні.
     lookFor:
       en: >-
