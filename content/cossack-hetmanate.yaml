@@ -954,15 +954,15 @@ places:
     lng: 29.48508
     role:
       en: >-
-        Charles and Mazepa fled across the steppe to the shelter of this Ottoman fortress on the Dnister, built for
+        Charles and Mazepa fled across the steppe to the shelter of this Ottoman fortress on the Dnister, rebuilt for
         Süleyman the Magnificent after 1538. Mazepa died in nearby Varnița that autumn. In April 1710 the exiles elected
         his chancellor, Pylyp Orlyk, and made him sign terms. The hetman was to consult a general council three times a
         year, keep the treasury separate from his own purse and stop officers from exploiting ordinary people. The
         document, often called Ukraine’s first constitution, never took effect in the Hetmanate. Orlyk spent thirty
         years wandering Europe in search of an army.
       uk: >-
-        Карл і Мазепа втекли степом під захист цієї османської фортеці на Дністрі, зведеної для Сулеймана Пишного після
-        1538 року. Тієї ж осені Мазепа помер у сусідній Варниці. У квітні 1710 року вигнанці обрали гетьманом його
+        Карл і Мазепа втекли степом під захист цієї османської фортеці на Дністрі, перебудованої для Сулеймана Пишного
+        після 1538 року. Тієї ж осені Мазепа помер у сусідній Варниці. У квітні 1710 року вигнанці обрали гетьманом його
         генерального писаря Пилипа Орлика й уклали з ним угоду. Гетьман мав тричі на рік скликати Генеральну раду, не
         змішувати військовий скарб із власним і не дозволяти старшині визискувати простий люд. Цей документ, який часто
         називають першою українською конституцією, так і не набув чинності в Гетьманщині. Орлик тридцять років блукав
@@ -974,9 +974,9 @@ places:
         З веж цитаделі погляньте на північ уздовж Дністра, у бік Варниці, де стояли табором вигнанці.
     reconstruction:
       en: >-
-        The citadel has been heavily restored since 2008, and the tiled roofs of its towers are new.
+        The citadel has been heavily restored since 2008, and the roofs of its towers are new.
       uk: >-
-        Від 2008 року цитадель ґрунтовно відбудовують; черепичні дахи її веж нові.
+        Від 2008 року цитадель ґрунтовно відбудовують; дахи її веж нові.
     access:
       asOf: '2025-12'
       note:
