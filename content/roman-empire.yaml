@@ -50,7 +50,7 @@ chapters:
         From the Atlantic to Asia Minor, towns largely run themselves. They measure their standing in running water,
         harbours, libraries and arenas.
       uk: >-
-        Від Атлантики до Малої Азії міста здебільшого врядують самі. Їхній престиж вимірюється водогонами, гаванями,
+        Від Атлантики до Малої Азії міста здебільшого врядують самі. Свій престиж вони вимірюють водогонами, гаванями,
         бібліотеками й аренами.
     places: [pont-du-gard, tower-of-hercules, library-of-celsus, amphitheatre-of-el-jem]
   - id: soldiers-and-frontiers
@@ -122,6 +122,13 @@ places:
       uk: >-
         За стіною в храмі Цезаря знайдіть рештки вівтаря на місці його поховального вогнища: сюди й досі приносять
         квіти.
+    reconstruction:
+      en: >-
+        The Curia is a rebuilding of about 300 CE, stripped of a later church and restored in the 1930s. The standing
+        part of the Temple of Vesta was reassembled in the same decade with much new stone.
+      uk: >-
+        Нинішню курію звели наново близько 300 року, а в 1930-х звільнили від пізнішої церкви й відреставрували. Тоді ж
+        склали фрагмент храму Вести, додавши багато нового каменю.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Historic Centre of Rome, the Properties of the Holy See in that City Enjoying Extraterritorial Rights and San Paolo Fuori le Mura”'
@@ -200,10 +207,10 @@ places:
         monument of the republic now displayed one family, with its heirs already in line.
       uk: >-
         Коли 13 року до н. е. Август повернувся з Іспанії та Галлії, сенат ухвалив спорудити вівтар Августового миру.
-        Мармурова огорожа показує, якою правитель хотів представити свою владу. Тут немає ні битви, ні трону. Він іде в
-        обрядовій процесії, накинувши тогу на голову, і ледь вивищується над жерцями. Слідом крокують його соратник
-        Агриппа, жінки його дому та їхні непосидючі діти. У цьому й полягала новизна: на пам’ятнику республіки з’явилася
-        одна родина, ще й з готовими спадкоємцями.
+        Мармурова огорожа показує, якою правитель хотів бачити свою владу в очах римлян. Тут немає ні битви, ні трону.
+        Він іде в обрядовій процесії, накинувши тогу на голову, і ледь вивищується над жерцями. Слідом крокують його
+        соратник Агриппа, жінки його дому та їхні непосидючі діти. У цьому й полягала новизна: на пам’ятнику республіки
+        з’явилася одна родина, ще й з готовими спадкоємцями.
     lookFor:
       en: >-
         In the acanthus scrolls below the procession, search for lizards, frogs and a snake creeping towards a nest.
@@ -240,21 +247,21 @@ places:
       en: >-
         The provinces understood quickly that Rome had a ruling family. Nemausus, a Gallic town turned colony, dedicated
         the chief temple of its forum to Gaius and Lucius Caesar, the grandsons whom Augustus had adopted as heirs. Both
-        died young, in 4 and 2 CE. The builders followed the capital’s newest fashion, with a high podium, a deep porch
-        and Corinthian columns. Later service as a house, a stable, a church and an archive kept a roof on it, and
-        Thomas Jefferson took it as his model for the Virginia State Capitol.
+        died young, Lucius in 2 CE and Gaius two years later. The builders followed the capital’s newest fashion, with a
+        high podium, a deep porch and Corinthian columns. Later service as a house, a stable, a church and an archive
+        kept a roof on it, and Thomas Jefferson took it as his model for the Virginia State Capitol.
       uk: >-
         У провінціях швидко зрозуміли, що Римом править родина. Немавс, галльське місто, яке стало колонією, присвятив
         головний храм свого форуму Гаєві та Луцію Цезарям, онукам, яких Август усиновив як спадкоємців. Обидва померли
-        молодими, у 4 і 2 роках н. е. Будівничі наслідували найновішу столичну моду: високий подіум, глибокий портик,
-        коринфські колони. Згодом споруда була житлом, стайнею, церквою й архівом, тому не лишалася без даху, а Томас
-        Джефферсон узяв її за взірець для Капітолію штату Вірджинія.
+        молодими: Луцій 2 року н. е., Гай на два роки пізніше. Будівничі наслідували найновішу столичну моду: високий
+        подіум, глибокий портик, коринфські колони. Згодом споруда була житлом, стайнею, церквою й архівом, тому не
+        лишалася без даху, а Томас Джефферсон узяв її за взірець для Капітолію штату Вірджинія.
     lookFor:
       en: >-
         The holes above the front columns held bronze letters, and from their pattern Jean-François Séguier worked out
         the lost dedication in 1758.
       uk: >-
-        В отворах над колонами фасаду кріпилися бронзові літери: за їхнім розташуванням Жан-Франсуа Сеґ’є 1758 року
+        В отворах над колонами фасаду кріпилися бронзові літери: за їхнім розташуванням Жан-Франсуа Сег’є 1758 року
         відчитав утрачену посвяту.
     sources:
       - kind: secondary
@@ -299,7 +306,7 @@ places:
         On the Via dell’Abbondanza, look for stepping stones across the street and shop counters with food jars sunk
         into them.
       uk: >-
-        На вулиці Достатку зверніть увагу на камені для переходу бруківки й на прилавки з умурованими глеками для
+        На вулиці Достатку зверніть увагу на камені, якими переходили вулицю, і на прилавки з умурованими корчагами для
         харчів.
     reconstruction:
       en: >-
@@ -457,9 +464,9 @@ places:
       uk: >-
         Близько половини свого правління Адріан об’їжджав провінції, а в Італії волів керувати звідси, подалі від
         сенату. Маєток був більший за Помпеї. Тут були терми, театри, бенкетні зали з прохолодою від проточної води й
-        особистий притулок на круглому острівці, а всюди стояли копії грецьких статуй і згадки про Єгипет, де 130 року
-        втопився коханий імператора Антіной. Вози й раби пересувалися тунелями, щоб не потрапляти на очі. Осердя імперії
-        тепер було там, де перебував імператор.
+        особистий притулок на круглому острівці, усюди стояли копії грецьких статуй, і багато що нагадувало про Єгипет,
+        де 130 року втопився коханий імператора Антіной. Вози й раби пересувалися тунелями, щоб не потрапляти на очі.
+        Осердя імперії тепер було там, де перебував імператор.
     lookFor:
       en: >-
         At the far end of the long Canopus pool, find the curved masonry couch on which guests dined under a half-dome.
@@ -471,7 +478,8 @@ places:
         The colonnade beside the Canopus was re-erected in the 1950s. Its statues are casts of originals kept in the
         site museum.
       uk: >-
-        Колонаду біля Канопа наново встановили в 1950-х роках. Її статуї є зліпками, оригінали зберігають у музеї вілли.
+        Колонаду біля Канопа наново встановили в 1950-х роках. Статуї замінено зліпками, оригінали зберігають у музеї
+        вілли.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Villa Adriana (Tivoli)”'
@@ -547,14 +555,14 @@ places:
         North-western Spain was the last part of the peninsula to be conquered, and to Mediterranean eyes it was the end
         of the earth. Within about a century there was enough shipping on the Atlantic route towards Gaul and Britain to
         justify a lighthouse at Brigantium. Unusually, we can name its likely designer: Gaius Sevius Lupus, an architect
-        from present-day Coimbra, left a dedication to Mars on the rock at its foot. A provincial was building for
-        provincials, in Latin and in Roman technique. It is the only Roman lighthouse that still guides ships.
+        from present-day Coimbra, left a dedication to Mars on the rock at its foot. It is the only Roman lighthouse
+        that still guides ships.
       uk: >-
         Північний захід Іспанії римляни підкорили останнім на півострові, і для мешканців Середземномор’я це був край
         світу. Та приблизно за століття атлантичним шляхом до Галлії та Британії ходило вже стільки суден, що в
         Бригантії знадобився маяк. Рідкісний випадок: ми знаємо ім’я його ймовірного творця. Гай Севій Луп, архітектор
-        із теперішньої Коїмбри, лишив на скелі біля підніжжя посвяту Марсові. Провінціал будував для провінціалів,
-        послуговуючись латиною й римською технікою. Це єдиний римський маяк, який досі вказує шлях кораблям.
+        із теперішньої Коїмбри, лишив на скелі біля підніжжя посвяту Марсові. Це єдиний римський маяк, який досі вказує
+        шлях кораблям.
     lookFor:
       en: >-
         The band spiralling up the outside recalls the lost Roman ramp; the ancient vaulted chambers are inside.
@@ -566,7 +574,7 @@ places:
         The whole exterior and the top storey date from 1788–1790, when Eustaquio Giannini encased the Roman core, about
         34 metres high, in granite.
       uk: >-
-        Усі фасади й верхній ярус походять із 1788–1790 років, коли Еустакіо Джанніні облицював гранітом римське ядро
+        Усі фасади й верхній ярус з’явилися в 1788–1790 роках, коли Еустакіо Джанніні облицював гранітом римське ядро
         заввишки близько 34 метрів.
     sources:
       - kind: secondary
@@ -595,17 +603,17 @@ places:
     lng: 27.34075
     role:
       en: >-
-        Tiberius Julius Celsus Polemaeanus came from a Greek family of Sardis, commanded Roman troops, became consul in
-        92 and returned east as governor of Asia. The conquered were beginning to run the empire. His son Aquila
-        honoured him with a public library in the middle of Ephesus, with money set aside to buy books, and placed his
-        marble sarcophagus in a chamber beneath the reading room. The inscriptions beside the steps set out his career
-        twice, once in Greek and once in Latin, for a man at home in both.
+        Tiberius Julius Celsus Polemaeanus came from a Greek family, probably of Sardis, commanded Roman troops, became
+        consul in 92 and returned east as governor of Asia. The conquered were beginning to run the empire. His son
+        Aquila honoured him with a public library in the middle of Ephesus, with money set aside to buy books, and
+        placed his marble sarcophagus in a chamber beneath the reading room. The inscriptions beside the steps set out
+        his career twice, once in Greek and once in Latin, for a man at home in both.
       uk: >-
-        Тиберій Юлій Цельс Полемеан походив із грецької родини із Сард, командував римським військом, 92 року став
-        консулом і повернувся на схід намісником Азії. Підкорені починали керувати імперією. Його син Аквіла вшанував
-        батька публічною бібліотекою в середмісті Ефеса, відписав гроші на купівлю книжок, а мармуровий саркофаг
-        поставив у склепі під читальною залою. Написи обабіч сходів викладають кар’єру Цельса двічі, грекою й латиною:
-        обидві мови були для нього своїми.
+        Тиберій Юлій Цельс Полемеан походив із грецької родини, ймовірно із Сард, командував римським військом, 92 року
+        став консулом і повернувся на схід намісником Азії. Підкорені починали керувати імперією. Його син Аквіла
+        вшанував батька публічною бібліотекою в середмісті Ефеса, відписав гроші на купівлю книжок, а мармуровий
+        саркофаг поставив у склепі під читальною залою. Написи обабіч сходів викладають кар’єру Цельса двічі, грецькою й
+        латиною: обидві мови були для нього своїми.
     lookFor:
       en: >-
         Read the Greek labels under the four statues in the niches, among them Sophia (wisdom), Arete (virtue) and
@@ -618,8 +626,8 @@ places:
         Austrian archaeologists re-erected the fallen façade in 1970–1978 from original blocks and new parts. The
         statues are copies; the originals are in Vienna.
       uk: >-
-        Австрійські археологи підняли завалений фасад у 1970–1978 роках, поєднавши автентичні блоки з новими деталями.
-        Статуї є копіями, оригінали зберігають у Відні.
+        Австрійські археологи підняли завалений фасад у 1970–1978 роках, поєднавши автентичні блоки з новими деталями. У
+        нішах стоять копії статуй, оригінали зберігають у Відні.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ephesus”'
@@ -651,14 +659,13 @@ places:
         more than lived in it. It stands free on the plain, like the Colosseum that it imitates. Such wealth attracted
         the tax collector. In 238 local landowners killed an imperial finance officer and proclaimed the elderly
         governor, Gordian, emperor. He lasted about three weeks, but the Senate had taken his side, and by the end of
-        that year his teenage grandson held the throne. A quarrel in a provincial town could now change the government.
+        that year his teenage grandson held the throne.
       uk: >-
         Оливкова олія так збагатила Тісдр, що це африканське місто далеко від моря спорудило арену приблизно на 35 000
         глядачів, мабуть, більше, ніж мало мешканців. Вона стоїть просто на рівнині, без опори на схил, як і її взірець
         Колізей. Таке багатство вабило збирачів податків. У 238 році місцеві землевласники вбили імператорського
         прокуратора й проголосили імператором літнього намісника Гордіана. Той протримався близько трьох тижнів, але
-        сенат став на його бік, і ще до кінця року трон посів його онук-підліток. Сварка у провінційному місті тепер
-        могла змінити владу.
+        сенат став на його бік, і ще до кінця року трон посів його онук-підліток.
     lookFor:
       en: >-
         Go down into the galleries under the arena to see the cells and shafts from which animals were hoisted.
@@ -709,13 +716,13 @@ places:
         Ірод Великий, залежний від Риму цар Юдеї, облаштував на цій скелі над Мертвим морем палаци, комори й цистерни.
         Після падіння Єрусалима 70 року тут трималися останні юдейські повстанці, які вже нічому серйозно не
         загрожували. Рим однаково прийшов по них. Флавій Сільва привів у пустелю Десятий легіон, оточив гору муром і
-        вісьмома таборами, а до західного урвища підвів насип для тарана. Сухе повітря вберегло все це: повніше
-        збережених римських облогових споруд немає ніде.
+        вісьмома таборами, а до західного урвища підвів насип для тарана. Сухе повітря вберегло все це: такого повного
+        комплексу римських облогових споруд немає більше ніде.
     lookFor:
       en: >-
         From the rim, pick out the square outlines of the Roman camps and the wall that links them.
       uk: >-
-        З краю плато розгледіть чотирикутники римських таборів і мур, що їх сполучає.
+        З краю плато роздивіться чотирикутники римських таборів і мур, що їх сполучає.
     uncertainty:
       level: disputed
       note:
@@ -733,14 +740,14 @@ places:
         Багато стін частково відбудували після розкопок 1963–1965 років. Чорна лінія відділяє автентичне мурування внизу
         від відновленого вгорі.
     access:
-      asOf: '2025-06'
+      asOf: '2026-01'
       note:
         en: >-
-          Many governments warn against travel to Israel because of armed conflict in the region, and the direct road
-          from Jerusalem crosses the occupied West Bank. Check current advice.
+          Several governments advise against non-essential travel to Israel because of the risk of armed conflict, and
+          the direct road from Jerusalem crosses the occupied West Bank. Check current advice.
         uk: >-
-          Через збройний конфлікт у регіоні багато держав застерігають від поїздок до Ізраїлю, а пряма дорога з
-          Єрусалима пролягає окупованим Західним берегом. Перевірте чинні рекомендації.
+          Через загрозу збройного конфлікту низка держав радить не їхати до Ізраїлю без нагальної потреби, а пряма
+          дорога з Єрусалима пролягає окупованим Західним берегом. Перевірте чинні рекомендації.
     sources:
       - kind: primary
         citation: 'Josephus, The Jewish War, book 7'
@@ -823,11 +830,11 @@ places:
     lng: -2.37576
     role:
       en: >-
-        Virgil had promised Rome an empire without limit. Hadrian, who visited Britain in 122, gave it one: a wall 80
-        Roman miles long from the Tyne to the Solway. The plan called for a guarded gate every mile, and the legions
-        followed it even here on the crags, where hardly anyone could have wished to pass. This fortlet housed a small
-        detachment of auxiliaries, non-citizen soldiers whose units had been raised as far away as Spain, Dacia and
-        Syria. It stayed in use until late in the fourth century.
+        Virgil had promised Rome an empire without limit. Hadrian, who visited Britain in 122, marked the limit with a
+        wall 80 Roman miles long from the Tyne to the Solway. The plan called for a guarded gate every mile, and the
+        legions followed it even here on the crags, where hardly anyone could have wished to pass. This fortlet housed a
+        small detachment of auxiliaries, non-citizen soldiers whose units had been raised as far away as Spain, Dacia
+        and Syria. It stayed in use until late in the fourth century.
       uk: >-
         Вергілій обіцяв Римові владу без меж. Адріан, який 122 року відвідав Британію, межу провів: мур завдовжки 80
         римських миль від Тайну до затоки Солвей. За планом на кожній милі мала бути брама з вартою, і легіони
@@ -836,9 +843,11 @@ places:
         Фортом користувалися до кінця IV століття.
     lookFor:
       en: >-
-        From the slope above, make out the two opposed gateways and the footings of the soldiers’ small buildings.
+        From the slope above, make out the two opposed gateways and the low footings inside, most of them Roman and one
+        probably an 18th-century milking house.
       uk: >-
-        Зі схилу над фортом видно дві брами, одну навпроти одної, і підмурки невеликих солдатських осель.
+        Зі схилу над фортом видно дві брами, одну навпроти одної, і низькі підмурки всередині: більшість із них римські,
+        а один, імовірно, лишився від доїльні XVIII століття.
     uncertainty:
       level: disputed
       note:
@@ -929,16 +938,16 @@ places:
       en: >-
         More than twenty emperors had come and gone in fifty years when the army chose Diocletian, a Dalmatian of humble
         birth, in 284. He shared power among four rulers, overhauled taxation and persecuted the Christians. Then, in
-        305, he did what no emperor had done and retired, to this walled residence on his native coast. Urged to return,
-        he is said to have pointed to his cabbages. In the seventh century refugees from nearby Salona moved in and made
-        it a town. The persecutor’s mausoleum became their cathedral.
+        305, he did what no emperor had done and retired of his own accord, to this walled residence on his native
+        coast. Urged to return, he is said to have pointed to his cabbages. In the seventh century refugees from nearby
+        Salona moved in and made it a town. The persecutor’s mausoleum became their cathedral.
       uk: >-
         За п’ятдесят років змінилося понад двадцять імператорів, перш ніж 284 року військо обрало Діоклетіана,
-        далматинця незнатного роду. Він поділив владу між чотирма правителями, перебудував податки й переслідував
-        християн. А 305 року зробив те, чого не робив жоден імператор: пішов на спочинок до цієї обнесеної мурами
-        резиденції на рідному узбережжі. Коли його вмовляли повернутися, він нібито послався на свою капусту. У VII
-        столітті тут оселилися втікачі із сусідньої Салони й перетворили палац на місто. Мавзолей гонителя став їхнім
-        собором.
+        далматинця незнатного роду. Він поділив владу між чотирма правителями, реформував податки й переслідував
+        християн. А 305 року зробив те, чого не робив жоден імператор: добровільно пішов на спочинок до цієї обнесеної
+        мурами резиденції на рідному узбережжі. Коли його вмовляли повернутися, він нібито послався на свою капусту. У
+        VII столітті тут оселилися втікачі із сусідньої Салони й перетворили палац на місто. Мавзолей гонителя став
+        їхнім собором.
     lookFor:
       en: >-
         In the Peristyle, a dark stone sphinx brought from Egypt still lies beside the way into the mausoleum.
@@ -1018,13 +1027,13 @@ places:
     lng: 12.49061
     role:
       en: >-
-        In 312 Constantine defeated his rival Maxentius at the Milvian Bridge and gave the credit to the God of the
-        Christians. The Senate, still largely pagan, had to find words for this. Its inscription says that he won “by
-        the prompting of the divinity”, without saying which, and there is no cross anywhere on the arch. Much of the
-        sculpture was taken from monuments of Trajan, Hadrian and Marcus Aurelius, with heads recut as the new rulers.
-        Constantine seldom came to see it. In 330 he dedicated a capital of his own on the Bosporus.
+        In 312 Constantine defeated his rival Maxentius at the Milvian Bridge and came to give the credit to the God of
+        the Christians. The Senate, still largely pagan, had to find words for this. Its inscription says that he won
+        “by the prompting of the divinity”, without saying which, and there is no cross anywhere on the arch. Much of
+        the sculpture was taken from monuments of Trajan, Hadrian and Marcus Aurelius, with heads recut as the new
+        rulers. Constantine seldom came to see it. In 330 he dedicated a capital of his own on the Bosporus.
       uk: >-
-        У 312 році Костянтин розбив свого суперника Максенція біля Мульвійського мосту й приписав перемогу Богові
+        У 312 році Костянтин розбив свого суперника Максенція біля Мульвійського мосту й згодом приписав перемогу Богові
         християн. Сенат, іще здебільшого язичницький, мусив дібрати для цього слова. Напис повідомляє, що імператор
         переміг «з натхнення божества», не уточнюючи якого, а хреста на арці немає ніде. Значну частину скульптур узяли
         з пам’ятників Траяна, Адріана й Марка Аврелія, перетесавши голови на портрети нових правителів. Костянтин бував
@@ -1068,7 +1077,7 @@ places:
         глибині Сицилії близько 3500 квадратних метрів мозаїк, викладених, імовірно, майстрами з Північної Африки.
         Уздовж коридору завдовжки десь 60 метрів вояки ловлять антилоп, носорога й тигренят і везуть їх морем на римські
         арени: увесь відомий світ постає постачальником столиці. Західній імперії лишалося близько 150 років. Будинок
-        пережив її, а в середньовіччі його підлоги вкрили зсуви.
+        пережив її, а в середньовіччі його підлоги сховалися під зсувами ґрунту.
     lookFor:
       en: >-
         In the Corridor of the Great Hunt, find the elephant being hauled up a ship’s gangplank.
