@@ -9,18 +9,18 @@ hue: 205
 cover: acropolis-of-athens
 intro:
   en: >-
-    There was never a country called ancient Greece. There were about a thousand small states, scattered from Sicily to
-    the mouth of the Dnipro, which Plato compared to frogs around a pond. They fought one another most summers, yet all
-    knew the same poems, consulted the same oracle and sent runners to the same games. What made them one people, and
-    why did their rivalry produce so much, from democracy to the theatre? This journey begins in the Bronze Age palaces
-    that the Greeks themselves knew only as ruins and legends. It ends with the kings who took away the cities’ freedom
-    of action and then spent fortunes on their culture.
+    There was never a country called ancient Greece. There were about a thousand small states, scattered from Spain to
+    the mouth of the Dnipro and the Caucasus; Plato compared their people to frogs around a pond. They fought one
+    another most summers, yet all knew the same poems, consulted the same oracle and sent runners to the same games.
+    What made them one people, and why did their rivalry produce so much, from democracy to the theatre? This journey
+    begins in the Bronze Age palaces that later Greeks knew only as ruins and legends. It ends with the kings who took
+    away the cities’ independence and then spent fortunes on their culture.
   uk: >-
-    Країни з назвою Стародавня Греція ніколи не існувало. Було близько тисячі малих держав, розкиданих від Сицилії до
-    гирла Дніпра; Платон порівнював їхніх мешканців із жабами довкола ставка. Вони воювали між собою мало не щоліта,
-    проте знали ті самі поеми, радилися з тим самим оракулом і посилали бігунів на ті самі ігри. Що робило їх одним
-    народом і чому їхнє суперництво дало так багато, від демократії до театру? Ця подорож починається в палацах
-    бронзової доби, які самі греки знали вже тільки з руїн і легенд. А завершується за царів, що відібрали в полісів
+    Країни з назвою Стародавня Греція ніколи не існувало. Було близько тисячі малих держав, розкиданих від Іспанії до
+    гирла Дніпра й Кавказу; Платон порівнював їхніх мешканців із жабами довкола ставка. Вони воювали між собою мало не
+    щоліта, проте знали ті самі поеми, радилися з тим самим оракулом і посилали бігунів на ті самі ігри. Що робило їх
+    одним народом і чому їхнє суперництво дало так багато, від демократії до театру? Ця подорож починається в палацах
+    бронзової доби, які пізніші греки знали вже тільки з руїн і легенд. А завершується за царів, що відібрали в полісів
     самостійність і не шкодували статків на їхню культуру.
 chapters:
   - id: palaces-and-heroes
@@ -73,7 +73,7 @@ chapters:
         Greek becomes something that can be learned, or bought.
       uk: >-
         Македонія підпорядковує поліси й завойовує Персію. Наступники Александра правлять від Єгипту до Афганістану, а
-        грецькість стає тим, чого можна навчитися або що можна купити.
+        греком тепер можна стати завдяки освіті чи грошам.
     places: [royal-tombs-of-aigai, nekromanteion-of-acheron, theatre-of-pergamon, stoa-of-attalos]
 bibliography:
   pausanias:
@@ -129,7 +129,7 @@ places:
         conjecture. The frescoes on site are copies of heavily restored fragments.
       uk: >-
         Еванс відбудував верхні поверхи, сходи й червоні колони переважно із залізобетону в 1922–1930 роках, почасти за
-        власними здогадами. Фрески на місці є копіями значно доповнених фрагментів.
+        власними здогадами. На стінах розміщено копії фресок, значною мірою домальованих реставраторами.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Minoan Palatial Centres”'
@@ -206,7 +206,7 @@ places:
         rations of women textile workers. Some list offerings to Poseidon, Zeus and Hera, gods who would outlive the
         palaces. One set posts watchers along the coast, without saying whom they were watching for.
       uk: >-
-        Перша ж траншея Карла Блеґена у квітні 1939 року влучила просто в архів. Пожежа, що знищила палац близько 1200
+        Перша ж траншея Карла Блегена у квітні 1939 року влучила просто в архів. Пожежа, що знищила палац близько 1200
         року до н. е., випалила приблизно тисячу глиняних табличок, робочих записів його останнього року. З них постає
         зовсім не гомерівське царство, де порядкують рахівники: вони обліковують бронзу, пахучу олію, поламані колеса
         колісниць і пайки ткаль. Деякі таблички перелічують дари Посейдонові, Зевсові й Гері, богам, які переживуть
@@ -261,7 +261,7 @@ places:
         дев’ять головних шарів поселень, і Шліман, шукаючи в 1870-х роках Гомерову Трою, прорізав найімовірніші з них,
         щоб дістатися скарбу, на тисячу років давнішого. Цитадель пізньої бронзової доби була, мабуть, Вілусою хетських
         документів, за яку сварилися хетські й мікенські царі. Пізнішим гостям за доказ вистачало «Іліади». Ксеркс
-        приносив тут жертви, ідучи на Грецію, а Александр, ідучи на Персію.
+        приносив тут жертви перед походом на Грецію, а Александр — перед походом на Персію.
     lookFor:
       en: >-
         Walk beside the sloping limestone wall of Troy VI and notice the small vertical offsets that divide it into
@@ -330,6 +330,13 @@ places:
         uk: >-
           Традиційну дату перших ігор, 776 рік до н. е., вирахували через кілька століть. Археологічні сліди велелюдних
           зібрань з’являються лише близько 700 року до н. е.
+    reconstruction:
+      en: >-
+        The one standing column of the Temple of Zeus was re-erected in 2004, and part of the round Philippeion soon
+        afterwards.
+      uk: >-
+        Єдину колону храму Зевса, що стоїть на повну висоту, підняли 2004 року, а невдовзі відновили й частину круглого
+        Філіппейону.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Archaeological Site of Olympia”'
@@ -348,8 +355,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:%22Wo_einst_die_Olympischen_Spiele_zu_Ehren_des_Zeus_erfunden_wurden%22_27.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/%22Wo_einst_die_Olympischen_Spiele_zu_Ehren_des_Zeus_erfunden_wurden%22_27.jpg?width=1280
   - id: temple-of-apollo-delphi
-    title: { en: Temple of Apollo, uk: Храм Аполлона }
-    locality: { en: Delphi, uk: Дельфи }
+    title: { en: Temple of Apollo at Delphi, uk: Храм Аполлона в Дельфах }
     date: { en: 4th century BCE, uk: IV ст. до н. е. }
     country: GR
     kind: colonnade
@@ -364,7 +370,7 @@ places:
         world. It was also careful: Croesus of Lydia, says Herodotus, was told that by attacking Persia he would destroy
         a great empire, which proved to be his own. The present temple replaced one ruined in 373 BCE.
       uk: >-
-        Перш ніж заснувати колонію, змінити закони чи почати війну, місто посилало послів на цей схил Парнасу. Аполлон
+        Перш ніж заснувати колонію, змінити закони чи почати війну, місто виряджало послів на цей схил Парнасу. Аполлон
         відповідав устами піфії, місцевої жінки, що сиділа в храмі на тринозі, причому спершу лише в лічені дні року.
         Запитання надходили з усіх узбереж, тож Дельфи стали найобізнанішим місцем грецького світу. Були вони й
         обачними: лідійському цареві Крезу, розповідає Геродот, провістили, що, напавши на Персію, він знищить велике
@@ -410,18 +416,18 @@ places:
     lng: 25.26697
     role:
       en: >-
-        Delos is five kilometres of dry rock, but Apollo and Artemis were born on it, and whoever hoped to lead the
-        Aegean had to be seen here. Naxos, rich in marble, made its bid in about 600 BCE with a row of at least nine
-        lean, open-mouthed lions facing the Sacred Lake. The idea may have come from the avenues of sphinxes that Greek
-        traders and mercenaries were then seeing in Egypt. Athens later followed the same logic and kept the treasury of
-        its naval alliance on the island, until it took the money home in 454 BCE.
+        Delos is five kilometres of dry rock, but myth made it the birthplace of Apollo and Artemis, and whoever hoped
+        to lead the Aegean had to be seen here. Naxos, rich in marble, made its bid in about 600 BCE with a row of at
+        least nine lean, open-mouthed lions facing the Sacred Lake. The idea may have come from the avenues of sphinxes
+        that Greek traders and mercenaries were then seeing in Egypt. Athens later followed the same logic and kept the
+        treasury of its naval alliance on the island, until it took the money home in 454 BCE.
       uk: >-
-        Делос має лише п’ять кілометрів сухого каміння, але тут народилися Аполлон і Артеміда, тож кожен, хто прагнув
-        першості в Егеїді, мусив заявити про себе на острові. Багатий на мармур Наксос зробив це близько 600 року до н.
-        е., поставивши навпроти Священного озера щонайменше дев’ять худорлявих левів із роззявленими пащами. Задум,
-        можливо, підказали алеї сфінксів, які грецькі купці й найманці саме тоді побачили в Єгипті. З тих самих
-        міркувань Афіни згодом тримали тут скарбницю свого морського союзу, аж поки 454 року до н. е. забрали гроші до
-        себе.
+        Делос — це лише п’ять кілометрів сухої скелі, але тут, за міфом, народилися Аполлон і Артеміда, тож кожен, хто
+        прагнув першості в Егеїді, мусив заявити про себе на острові. Багатий на мармур Наксос зробив це близько 600
+        року до н. е., поставивши навпроти Священного озера щонайменше дев’ять худорлявих левів із роззявленими пащами.
+        Задум, можливо, підказали алеї сфінксів, які грецькі купці й найманці саме тоді побачили в Єгипті. З тих самих
+        міркувань Афіни згодом тримали тут скарбницю свого морського союзу, аж поки 454 року до н. е. не забрали гроші
+        до себе.
     lookFor:
       en: >-
         Follow the lions’ gaze to the drained lake, where a palm recalls the tree that Leto clung to as she gave birth.
@@ -432,7 +438,7 @@ places:
       en: >-
         The lions outdoors are replicas. The weathered originals were moved to the island’s museum in 1999.
       uk: >-
-        Леви просто неба є копіями. Вивітрені оригінали 1999 року перенесли до музею на острові.
+        Просто неба стоять копії левів. Вивітрені оригінали 1999 року перенесли до музею на острові.
     access:
       asOf: '2025-06'
       note:
@@ -487,14 +493,14 @@ places:
       uk: >-
         З Верхнього міста погляньте на лиман: під його водами тепер лежить частина Нижнього.
     access:
-      asOf: '2025-06'
+      asOf: '2025-12'
       note:
         en: >-
-          Olbia lies near the front line of Russia’s war against Ukraine, on a coast exposed to shelling, drones and
-          mines; do not travel there.
+          Olbia lies near the front line of Russia’s war against Ukraine, on a coast with frequent shelling and drone
+          attacks and a risk of mines; do not travel there.
         uk: >-
-          Ольвія лежить поблизу лінії фронту війни Росії проти України, на узбережжі, якому загрожують обстріли, дрони й
-          міни; не їдьте туди.
+          Ольвія лежить поблизу лінії фронту війни Росії проти України, на узбережжі, де часто бувають обстріли й атаки
+          дронів та є мінна небезпека; не їдьте туди.
     sources:
       - kind: primary
         citation: 'Herodotus, Histories, book 4'
@@ -522,11 +528,11 @@ places:
         to be noticed. Since that building lies in pieces, Italy is now the best place to see what it looked like.
         Lucanians from the hills took the city around 400 BCE, and the Romans renamed it Paestum.
       uk: >-
-        Посейдонія була колонією колонії: близько 600 року до н. е. її заснували греки із Сибариса на рівнині, яких
-        небагато на їхній батьківщині. Приблизно за століття громадяни звели три великі доричні храми. Цей, останній,
-        дуже схожий на храм Зевса, який тоді будували в Олімпії, куди західні греки постійно їздили змагатися й
-        показувати себе. Олімпійський храм лежить в уламках, тож уявити його тепер найлегше в Італії. Близько 400 року
-        до н. е. місто захопили горяни лукани, а римляни перейменували його на Пестум.
+        Посейдонія була колонією колонії: близько 600 року до н. е. її заснували греки із Сибариса на рівнині,
+        просторішій за більшість рівнин їхньої батьківщини. Приблизно за століття громадяни звели три великі доричні
+        храми. Цей, останній, дуже схожий на храм Зевса, який тоді будували в Олімпії, куди західні греки постійно
+        їздили змагатися й показувати себе. Олімпійський храм лежить в уламках, тож уявити його тепер найлегше в Італії.
+        Близько 400 року до н. е. місто захопили горяни лукани, а римляни перейменували його на Пестум.
     lookFor:
       en: >-
         Inside, a second tier of small columns still stands on the first, as it did when it carried the roof.
@@ -578,7 +584,7 @@ places:
         Мешканці Акраганта, як нібито сказав їхній філософ Емпедокл, бенкетували так, наче завтра помруть, а будували
         так, наче житимуть вічно. Засноване близько 580 року до н. е., це сицилійське місто переросло майже всі держави
         самої Греції. Перемога над Карфагеном під Гімерою 480 року дала йому здобич і юрби полонених, і на південному
-        пасмі, на видноті в кораблів, постала низка храмів. У 406 році карфагеняни повернулися й сплюндрували місто. Цей
+        пасмі, добре видному з моря, постала низка храмів. У 406 році карфагеняни повернулися й сплюндрували місто. Цей
         храм стоїть майже цілий, бо через тисячу років єпископ перетворив його на церкву.
     lookFor:
       en: >-
@@ -611,8 +617,8 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Agrigent_BW_2025-04-28_16-17-33.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Agrigent_BW_2025-04-28_16-17-33.jpg?width=1280
   - id: marathon-tumulus
-    title: { en: Tumulus of the Athenians, uk: Курган афінян }
-    locality: { en: Marathon, uk: Марафон }
+    title: { en: Marathon Tumulus, uk: Марафонський курган }
+    locality: { en: Attica, uk: Аттика }
     date: { en: 490 BCE, uk: 490 до н. е. }
     country: GR
     kind: mound
@@ -658,18 +664,18 @@ places:
     role:
       en: >-
         Ten years after Marathon, Xerxes came in person, and most Greek states submitted or stayed neutral. Some seven
-        thousand men under the Spartan king Leonidas blocked the coast road at the “Hot Gates”, where there was barely
-        room for a cart between cliff and sea. They held for two days, until a local man showed the Persians a mountain
-        path. Leonidas stayed to die with his three hundred Spartans and seven hundred Thespians, who are less often
-        remembered. Athens was burned soon afterwards, but the allied fleet won at Salamis. Silt has since pushed the
-        shore kilometres away.
+        thousand men under the Spartan king Leonidas blocked the coast road at the “Hot Gates”, where in places there
+        was barely room for a cart between cliff and sea. They held for two days, until a local man showed the Persians
+        a mountain path. Leonidas stayed to die with his three hundred Spartans and seven hundred Thespians, who are
+        less often remembered. Athens was burned soon afterwards, but the allied fleet won at Salamis. Silt has since
+        pushed the shore kilometres away.
       uk: >-
         Через десять років після Марафону Ксеркс прийшов особисто, і більшість грецьких держав скорилася або лишилася
         осторонь. Близько семи тисяч воїнів на чолі зі спартанським царем Леонідом перекрили прибережний шлях біля
-        «Гарячих воріт», де між скелею й морем ледве проїздив віз. Вони трималися два дні, доки місцевий житель не
-        показав персам гірську стежку. Леонід лишився на смерть із трьома сотнями спартанців і сімома сотнями феспійців,
-        яких згадують рідше. Невдовзі Афіни спалили, проте союзний флот переміг біля Саламіна. Відтоді наноси відсунули
-        берег на кілька кілометрів.
+        «Гарячих воріт», де між скелею й морем місцями ледве проїздив віз. Вони трималися два дні, доки місцевий житель
+        не показав персам гірську стежку. Леонід лишився на смерть із трьома сотнями спартанців і сімома сотнями
+        феспійців, яких згадують рідше. Невдовзі Афіни спалили, проте союзний флот переміг біля Саламіна. Відтоді наноси
+        відсунули берег на кілька кілометрів.
     lookFor:
       en: >-
         Cross the road from the modern statue of Leonidas and climb Kolonos hill, where finds of arrowheads mark the
@@ -722,6 +728,14 @@ places:
       uk: >-
         Значну частину колонади Парфенона, зруйнованої вибухом 1687 року, підняли в 1920-х роках, а після 1975 року
         перебрали, додавши новий мармур. Храм Афіни Ніки складали наново тричі, каріатиди замінено зліпками.
+    access:
+      asOf: '2024-04'
+      note:
+        en: >-
+          Entry is by timed ticket and limited to 20,000 visitors a day; book ahead in high season.
+        uk: >-
+          Вхід за квитком на визначений час, на день пускають не більш як 20 000 відвідувачів; у розпал сезону бронюйте
+          заздалегідь.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Acropolis, Athens”'
@@ -750,17 +764,17 @@ places:
     lng: 23.71944
     role:
       en: >-
-        The government of Athens was whoever turned up on this hillside at dawn. Up to forty times a year some six
+        The government of Athens was whoever turned up on this hillside at dawn. Some forty times a year about six
         thousand citizens heard a herald ask who wished to speak, then decided on taxes, treaties and wars by show of
         hands. Women, slaves and resident foreigners, most of the adult population, had no part. The assembly could be
         frightening, and it could think again. In 427 BCE it voted to kill every man in rebel Mytilene, reversed the
         decision next day and sent a second ship, which arrived just in time.
       uk: >-
-        Урядом Афін були всі, хто на світанку приходив на цей схил. До сорока разів на рік близько шести тисяч громадян
-        слухали, як оповісник питає, хто бажає говорити, а тоді підняттям рук ухвалювали податки, договори й війни.
-        Жінки, раби та осілі чужинці, тобто більшість дорослого населення, участі не брали. Збори бували страшними, але
-        вміли й передумати. У 427 році до н. е. вони постановили стратити всіх чоловіків бунтівної Мітілени, наступного
-        дня скасували рішення й послали навздогін другий корабель, який ледве встиг.
+        Урядом Афін були всі, хто на світанку приходив на цей схил. Разів сорок на рік близько шести тисяч громадян
+        слухали, як оповісник питає, хто бажає говорити, а тоді підняттям рук вирішували питання податків, договорів і
+        війни. Жінки, раби та осілі чужинці, тобто більшість дорослого населення, участі не брали. Збори бували
+        страшними, але вміли й передумати. У 427 році до н. е. вони постановили стратити всіх чоловіків бунтівної
+        Мітілени, наступного дня скасували рішення й послали навздогін другий корабель, який ледве встиг.
     lookFor:
       en: >-
         The stepped speaker’s platform, cut from the living rock, belongs to the last rebuilding, in the time of
@@ -778,8 +792,7 @@ places:
         url: https://en.wikipedia.org/wiki/Pnyx
     works: [hornblower-2011]
   - id: temple-of-apollo-bassae
-    title: { en: Temple of Apollo Epicurius, uk: Храм Аполлона Епікурія }
-    locality: { en: Bassae, uk: Басси }
+    title: { en: Temple of Apollo at Bassae, uk: Храм Аполлона в Бассах }
     date: { en: Late 5th century BCE, uk: кінець V ст. до н. е. }
     country: GR
     kind: classical-temple
@@ -791,15 +804,13 @@ places:
         While Athens and Sparta wore each other down, the small Arcadian town of Phigaleia built a temple to Apollo the
         Helper more than 1,100 metres up in the mountains. Outside it is sober Doric in grey local limestone. Inside,
         the architect tried everything new: Ionic half-columns, a frieze of Amazons and centaurs running around the
-        room, and a single column with the earliest known Corinthian capital. Even a community of shepherds and
-        mercenaries expected to compete with the best. The frieze was carried off in 1812 and is now in the British
-        Museum.
+        room, and a single column with the earliest known Corinthian capital. The frieze was carried off in 1812 and is
+        now in the British Museum.
       uk: >-
         Поки Афіни й Спарта виснажували одне одного, аркадське містечко Фігалія звело храм Аполлона Помічника в горах,
         на висоті понад 1100 метрів. Зовні це сувора дорика із сірого місцевого вапняку. Усередині ж зодчий випробував
         усі новинки: іонічні півколони, фриз з амазонками й кентаврами довкола зали та одну колону з найдавнішою відомою
-        коринфською капітеллю. Навіть громада пастухів і найманців хотіла змагатися з найкращими. Фриз вивезли 1812
-        року, тепер він у Британському музеї.
+        коринфською капітеллю. Фриз вивезли 1812 року, тепер він у Британському музеї.
     lookFor:
       en: >-
         Check a compass: unlike almost every other Greek temple, this one faces north.
@@ -814,6 +825,13 @@ places:
         uk: >-
           Лише Павсаній через шість століть називає зодчим Іктіна, творця Парфенона, а приводом для будівництва
           порятунок від моровиці. Обидва твердження викликають сумніви.
+    reconstruction:
+      en: >-
+        The outer colonnade has largely stood since antiquity, but the inner walls were partly rebuilt from fallen
+        blocks in the early 20th century.
+      uk: >-
+        Зовнішня колонада здебільшого стоїть від античних часів, а внутрішні стіни частково склали з повалених блоків на
+        початку XX століття.
     access:
       asOf: '2025-06'
       note:
@@ -918,7 +936,7 @@ places:
         Above the door of Tomb II, make out the riders in the faded hunting scene, a rare survival of Greek wall
         painting.
       uk: >-
-        Над дверима гробниці II розгледіть вершників у вицвілій сцені полювання: це рідкісний зразок грецького
+        Над дверима гробниці II роздивіться вершників у вицвілій сцені полювання: це рідкісний зразок грецького
         стінопису.
     uncertainty:
       level: disputed
@@ -927,15 +945,15 @@ places:
           The museum presents Tomb II as that of Philip II. Other specialists assign it to his son Philip III
           Arrhidaeus, and studies of the bones have not ended the argument.
         uk: >-
-          Музей представляє гробницю II як поховання Філіппа II. Інші фахівці приписують її його синові Філіппу III
-          Аррідею, і дослідження кісток не поклали краю суперечці.
+          Музей подає гробницю II як поховання Філіппа II. Інші фахівці приписують її його синові Філіппу III Аррідею, і
+          дослідження кісток не поклали краю суперечці.
     reconstruction:
       en: >-
         The mound is a modern shelter, completed in the 1990s in the shape of the excavated tumulus. The tombs inside
         are original and in place.
       uk: >-
-        Курган є сучасним укриттям, якому в 1990-х роках надали форми розкопаного насипу. Гробниці всередині автентичні
-        й стоять на своїх місцях.
+        Нинішній курган — сучасне укриття, якому в 1990-х роках надали форми розкопаного насипу. Гробниці всередині
+        автентичні й стоять на своїх місцях.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Archaeological Site of Aigai (modern name Vergina)”'
@@ -1021,8 +1039,8 @@ places:
         Династія Атталідів почалася з воєначальника, якому доручили стерегти скарби одного з полководців Александра і
         який лишив їх собі. Не маючи славного минулого, його спадкоємці заходилися робити зі своєї гори в Малій Азії
         другі Афіни. Вони зібрали бібліотеку, що суперничала з Александрійською, звели Великий вівтар, фриз якого тепер
-        у Берліні, і вписали в західне урвище театр на десять тисяч місць. Його близько вісімдесяти рядів належать до
-        найкрутіших в античному світі. Громадяни й далі мали свої збори та вистави, тільки просто над ними стояв
+        у Берліні, і вписали в західне урвище театр на десять тисяч місць. Він має близько вісімдесяти рядів і належить
+        до найкрутіших в античному світі. Громадяни й далі мали свої збори та вистави, тільки просто над ними стояв
         царський палац.
     lookFor:
       en: >-
