@@ -13,14 +13,14 @@ intro:
     king who built it. For three thousand years Egyptians maintained that one person stood between the gods and chaos,
     and that the sunrise and the Nile flood depended on the rites he performed. The state collapsed several times, and
     the idea survived each collapse. The part was played by a woman, a heretic and a child, and later by Libyans,
-    Nubians, Macedonians and Romans. This journey follows the river from Memphis into Sudan to ask why everyone who
+    Nubians, Macedonians and Romans. This journey follows the river from Memphis into Sudan to ask why so many who
     conquered Egypt ended up wearing its crown.
   uk: >-
     Клеопатра жила ближче до нашого часу, ніж до спорудження Великої піраміди, а проте мала той самий сан, що й цар,
     який її звів. Три тисячі років єгиптяни вважали, що між богами й хаосом стоїть одна людина і що від її обрядів
     залежать схід сонця та розлив Нілу. Держава кілька разів розпадалася, але ця ідея щоразу виживала. Роль фараона
     виконували жінка, єретик і дитина, а згодом лівійці, нубійці, македонці та римляни. Ця подорож веде вздовж річки від
-    Мемфіса до Судану, щоб з’ясувати, чому кожен, хто завойовував Єгипет, зрештою вдягав його корону.
+    Мемфіса до Судану, щоб з’ясувати, чому стільки завойовників Єгипту зрештою вдягали його корону.
 chapters:
   - id: the-pyramid-age
     title: { en: The pyramid age, uk: Доба пірамід }
@@ -166,8 +166,8 @@ places:
         Раніше царів ховали під спорудами із сирцю. Гробниця Джосера спершу була низькою пласкою будівлею з вапняку, але
         її раз у раз розширювали, аж поки вона піднялася шістьма уступами приблизно на 60 метрів. У такому масштабі з
         тесаного каменю ще ніхто не будував, тож каменярі відтворювали звичне: в’язки очерету, стелі з колод, навіть
-        прочинені двері. Двори довкола є сценою, на якій померлий цар міг вічно повторювати свято свого ювілею. Пізніші
-        єгиптяни приписували задум його сановникові Імхотепу, якого зрештою стали шанувати як бога.
+        прочинені двері. Двори довкола правили за сцену, на якій померлий цар міг вічно повторювати свято свого ювілею.
+        Згодом єгиптяни приписували задум його сановникові Імхотепу, якого зрештою стали шанувати як бога.
     lookFor:
       en: >-
         On the north side, peer through two holes in a tilted stone box to meet the eyes of a copy of Djoser’s statue.
@@ -215,10 +215,11 @@ places:
         the “Horizon of Khufu”.
       uk: >-
         Приблизно через століття після Джосера будівничі Хуфу (Хеопса) склали понад два мільйони блоків на висоту 146
-        метрів і майже точно зорієнтували грані за сторонами світу. Ще більшим досягненням було врядування. На південь
-        від плато розкопано пекарні, казарми й могили робітників Гізи: це були єгиптяни, поділені на загони, яких
-        годували хлібом, пивом і яловичиною. У 2013 році на узбережжі Червоного моря знайшли щоденник Мерера, начальника
-        одного із загонів. У ньому записано, як що кілька днів його човен возив добірний вапняк із Тури до «Обрію Хуфу».
+        метрів і майже точно зорієнтували грані за сторонами світу. Ще більшим досягненням була організація робіт. На
+        південь від плато розкопано пекарні, казарми й могили робітників Гізи: це були єгиптяни, поділені на загони,
+        яких годували хлібом, пивом і яловичиною. У 2013 році на узбережжі Червоного моря знайшли щоденник Мерера,
+        начальника одного із загонів. У ньому записано, як раз на кілька днів його човен возив добірний вапняк із Тури
+        до «Обрію Хуфу».
     lookFor:
       en: >-
         At the foot of the north face, a few smooth casing stones show how the whole surface was once finished.
@@ -258,7 +259,7 @@ places:
         became Thutmose IV, and published the story as his title to rule.
       uk: >-
         Каменярі, що працювали біля дороги до піраміди Хафри, лишили скельний виступ і витесали з нього лева завдовжки
-        73 метри з головою царя. Він дивиться на схід сонця, синами якого фараони щойно почали себе називати. Через
+        73 метри з головою царя. Він дивиться назустріч сонцю, синами якого фараони щойно почали себе називати. Через
         тисячу років сфінкс уже був старожитністю: його занесло по плечі, і йому поклонялися як богові. Одному
         царевичеві, що задрімав у його затінку, наснилося, ніби сфінкс обіцяє йому трон, якщо той розчистить пісок.
         Царевич став Тутмосом IV і оприлюднив цю історію як доказ свого права на владу.
@@ -320,6 +321,12 @@ places:
         Behind the unfinished first pylon, a heap of mud brick is what remains of the builders’ ramp.
       uk: >-
         За недобудованим першим пілоном височіє купа сирцевої цегли: це рештки будівельного пандуса.
+    reconstruction:
+      en: >-
+        Eleven columns of the great hall collapsed in 1899 and were re-erected by Georges Legrain over the following
+        decade.
+      uk: >-
+        Одинадцять колон великої зали впали 1899 року; протягом наступного десятиліття їх знову поставив Жорж Легрен.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ancient Thebes with its Necropolis”'
@@ -407,7 +414,7 @@ places:
       uk: >-
         Царська сила потребувала поновлення. Раз на рік, у свято Опет, статуя Амона прибувала сюди з Карнака в супроводі
         воїнів, барабанщиків і акробаток; фараон заходив із нею до внутрішніх покоїв і виходив знову визнаним сином
-        бога. Осердя храму збудував Аменхотеп III, а Рамсес II додав передній двір, колосів і два обеліски, один із яких
+        бога. Осердя храму збудував Аменхотеп III, а Рамсес II додав передній двір, колоси й два обеліски, один із яких
         тепер стоїть у Парижі. Чужоземні володарі теж оцінили це місце. Александра Македонського зображено у святилищі
         фараоном, а римське військо намалювало своїх імператорів на стінах сусідньої зали.
     lookFor:
@@ -421,7 +428,7 @@ places:
         Three of the standing colossi before the pylon were reassembled in 2017–2019 from fragments and much new
         material.
       uk: >-
-        Трьох із колосів, що стоять перед пілоном, зібрали у 2017–2019 роках з уламків, додавши багато нового матеріалу.
+        Три колоси перед пілоном зібрали у 2017–2019 роках з уламків, додавши багато нового матеріалу.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ancient Thebes with its Necropolis”'
@@ -456,8 +463,8 @@ places:
         northern statue began to give out a twanging note at dawn, and Greeks decided that it was the hero Memnon
         greeting his mother, Eos. Hadrian came to listen in 130 CE. After a repair, the voice stopped.
       uk: >-
-        Чужоземні царі писали Аменхотепові III, що золота в його країні як пороху. Дві його кварцитові статуї заввишки
-        близько 18 метрів сиділи при брамі найбільшого поминального храму Фів у час найбільшого багатства Єгипту.
+        Чужоземні царі писали Аменхотепові III, що золота в його країні як пилу. Дві його кварцитові статуї заввишки
+        близько 18 метрів сиділи при брамі найбільшого поминального храму Фів за часів, коли Єгипет був найзаможнішим.
         Землетрус і пізніші будівничі не лишили за ними майже нічого. За римської доби тріснута північна статуя почала
         на світанку бриніти, мов струна, і греки вирішили, що це герой Мемнон вітає свою матір Еос. У 130 році послухати
         її приїздив Адріан. Після ремонту голос зник.
@@ -469,9 +476,10 @@ places:
     reconstruction:
       en: >-
         The upper body of the northern colossus was rebuilt in courses of blocks in Roman times, probably in the 3rd
-        century CE.
+        century CE. The other colossi standing behind the pair were pieced together in the 21st century.
       uk: >-
-        Верхню частину північного колоса склали наново з рядів блоків за римської доби, імовірно в III столітті.
+        Верхню частину північного колоса склали наново з рядів блоків за римської доби, імовірно в III столітті. Інші
+        колоси, що стоять позаду цієї пари, зібрано з уламків у XXI столітті.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ancient Thebes with its Necropolis”'
@@ -548,7 +556,7 @@ places:
       uk: >-
         Він зійшов на трон років у дев’ять як Тутанхатон, і зміна його імені сповістила, що Амон повернувся. За його
         правління двір покинув Амарну, а давні храми відчинилися знову. Коли він помер, маючи близько дев’ятнадцяти,
-        його вмістили в чотирьох тісних кімнатах разом із понад п’ятьма тисячами речей. Пізніші царі зарахували його до
+        його поховали в чотирьох тісних кімнатах разом із понад п’ятьма тисячами речей. Пізніші царі зарахували його до
         єретиків і вилучили зі своїх списків, а вхід сховали наноси й хатини робітників. Забуття його і вберегло: 4
         листопада 1922 року експедиція Говарда Картера відкрила першу сходинку, а за нею майже неторкане поховання.
     lookFor:
@@ -590,16 +598,17 @@ places:
     role:
       en: >-
         Seti I came from a family of army officers with no royal blood, and he made up for it with piety. At Abydos,
-        burial place of the first kings and of the god Osiris, he built a temple with seven sanctuaries side by side,
-        for six great gods and himself, and had it carved with painted reliefs of exceptional delicacy. In one corridor
-        he and his son, the future Ramesses II, make offerings to 76 kings in sequence. It is history as the restoration
-        wanted it. Hatshepsut, Akhenaten and Tutankhamun are simply left out.
+        burial place of the first kings and, it was believed, of the god Osiris, he built a temple with seven
+        sanctuaries side by side, for six great gods and himself, and had it carved with painted reliefs of exceptional
+        delicacy. In one corridor he and his son, the future Ramesses II, make offerings before a list of 76 kings that
+        ends with Seti himself. It is history as the restoration wanted it. Hatshepsut, Akhenaten and Tutankhamun are
+        simply left out.
       uk: >-
         Сеті I походив із родини воєначальників без краплі царської крові й надолужував це побожністю. В Абідосі, де
         було поховано перших царів і, за віруваннями, бога Осіріса, він звів храм із сімома святилищами в ряд, для шести
         великих богів і для себе, та оздобив його напрочуд тонкими розфарбованими рельєфами. В одному з коридорів він
-        разом із сином, майбутнім Рамсесом II, приносить жертви 76 царям, переліченим по черзі. Це історія, якою її
-        хотіли бачити відновлювачі ладу. Хатшепсут, Ехнатона й Тутанхамона в ній просто немає.
+        разом із сином, майбутнім Рамсесом II, приносить жертви перед списком 76 царів, який завершує сам Сеті. Це
+        історія, якою її хотіли бачити відновлювачі ладу. Хатшепсут, Ехнатона й Тутанхамона в ній просто немає.
     lookFor:
       en: >-
         In the Gallery of the Lists, find the young Ramesses, with the side-lock of childhood, reading from a papyrus
@@ -778,27 +787,30 @@ places:
       en: >-
         At the far end of their empire the Egyptians found a flat-topped mountain and declared it a home of Amun. The
         empire withdrew, but the kings of Kush who arose here at Napata took the god for their own. In about 728 BCE one
-        of them, Piye, marched north and subdued a divided Egypt in Amun’s name. His victory stela, set up in the temple
-        below the cliff, shows a stickler for ritual who was angrier at finding an enemy’s horses starved than at the
-        rebellion itself. His family ruled Egypt as its Twenty-fifth Dynasty until the Assyrians drove them out.
+        of them, Piye, marched north and subdued a divided Egypt in Amun’s name. His victory stela, found in the temple
+        below the cliff and now in Cairo, shows a stickler for ritual who was angrier at finding an enemy’s horses
+        starved than at the rebellion itself. His family ruled Egypt as its Twenty-fifth Dynasty until the Assyrians
+        drove them out.
       uk: >-
         На найдальшому краю своєї імперії єгиптяни побачили гору з пласкою вершиною й оголосили її оселею Амона. Імперія
         відступила, але царі Куша, що піднеслися тут, у Напаті, визнали цього бога своїм. Близько 728 року до н. е. один
-        із них, Піанхі, рушив на північ і в ім’я Амона підкорив роздроблений Єгипет. Його переможна стела з храму під
-        скелею змальовує ревного знавця обрядів, якого зморені голодом коні ворога розгнівали дужче за сам заколот. Його
-        рід правив Єгиптом як XXV династія, доки його не вигнали ассирійці.
+        із них, Піанхі, рушив на північ і в ім’я Амона підкорив роздроблений Єгипет. Його переможна стела, знайдена в
+        храмі під скелею й перевезена до Каїра, змальовує ревного знавця обрядів, якого зморені голодом коні ворога
+        розгнівали дужче за сам заколот. Цей рід правив Єгиптом як XXV династія, доки його не вигнали ассирійці.
     lookFor:
       en: >-
         The pinnacle that stands away from the cliff was seen as a rearing cobra, the emblem worn on a pharaoh’s brow.
       uk: >-
         У скельному шпилі, що відходить від урвища, вбачали здиблену кобру, знак із фараонового чола.
     access:
-      asOf: '2025-10'
+      asOf: '2026-01'
       note:
         en: >-
-          Sudan has been at war since April 2023, and governments advise against all travel to the country.
+          Sudan has been at war since April 2023, and drones have repeatedly targeted Merowe, just across the Nile.
+          Governments advise against all travel to the country.
         uk: >-
-          У Судані від квітня 2023 року триває війна; уряди радять утриматися від будь-яких поїздок до країни.
+          У Судані від квітня 2023 року триває війна, і місто Мерове на протилежному березі Нілу не раз атакували дрони.
+          Уряди радять утриматися від будь-яких поїздок до країни.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Gebel Barkal and the Sites of the Napatan Region”'
@@ -833,24 +845,24 @@ places:
         of the pyramids have lost their tops, some to Giuseppe Ferlini, who came looking for gold in 1834.
       uk: >-
         Минуло понад тисячу років, відколи єгипетські царі відмовилися від пірамід, а володарі Куша все ще зводили їх,
-        невеликі й стрімкі, на пасмах на схід від своєї нової столиці. У Мерое спадщина стала чимось власним. Тут додали
-        до пантеону бога-лева Апедемака й створили письмо, яке ми вміємо читати, хоча мови майже не розуміємо. Не раз
-        правили цариці, і одна з них, воюючи з військом Августа, домоглася мирної угоди. Багато пірамід утратило
-        верхівки, деякі через Джузеппе Ферліні, який 1834 року шукав тут золото.
+        невеликі й стрімкі, на пасмах на схід від своєї нової столиці. У Мерое єгипетську спадщину переробили на свій
+        лад. Тут додали до пантеону бога-лева Апедемака й створили письмо, яке ми вміємо читати, хоча мови майже не
+        розуміємо. Не раз правили цариці, і одна з них, воюючи з військом Августа, домоглася мирної угоди. Багато
+        пірамід утратило верхівки, деякі через Джузеппе Ферліні, який 1834 року шукав тут золото.
     lookFor:
       en: >-
-        Each pyramid has a chapel on its east side, fronted by a miniature Egyptian pylon.
+        Many of the pyramids still have a chapel on the east side, fronted by a miniature Egyptian pylon.
       uk: >-
-        Зі східного боку кожної піраміди стоїть каплиця з мініатюрним єгипетським пілоном на вході.
+        Зі східного боку багатьох пірамід досі стоїть каплиця з мініатюрним єгипетським пілоном на вході.
     reconstruction:
       en: >-
         Several small pyramids and chapels were rebuilt under Friedrich Hinkel from 1976; their smooth faces set them
         apart.
       uk: >-
-        Кілька малих пірамід і каплиць відбудували від 1976 року під керівництвом Фрідріха Гінкеля; їх легко впізнати за
-        гладенькими гранями.
+        Кілька малих пірамід і каплиць відбудували під керівництвом Фрідріха Гінкеля, який працював тут від 1976 року;
+        їх легко впізнати за гладенькими гранями.
     access:
-      asOf: '2025-10'
+      asOf: '2026-01'
       note:
         en: >-
           Sudan has been at war since April 2023, and governments advise against all travel to the country.
@@ -897,6 +909,12 @@ places:
         The fallen obelisks carry the name of Ramesses II, who died well over a century before Tanis became a capital.
       uk: >-
         На повалених обелісках стоїть ім’я Рамсеса II, який помер більш як за століття до того, як Таніс став столицею.
+    reconstruction:
+      en: >-
+        Two obelisks, two columns and two colossi of Ramesses II were reassembled from fragments and set upright in
+        2018.
+      uk: >-
+        Два обеліски, дві колони й два колоси Рамсеса II зібрали з уламків і знову встановили 2018 року.
     sources:
       - kind: secondary
         citation: 'Pleiades gazetteer of ancient places, no. 727236'
@@ -965,8 +983,8 @@ places:
         death. The masons hardly paused. They added the great front hall under Tiberius and carved Roman emperors in
         kilts and crowns, making the same offerings as every king before them.
       uk: >-
-        Клеопатра VII, яка нібито першою у своєму роду вивчила єгипетську мову, продовжила храм, закладений її батьком
-        для богині кохання й музики. На тильній стіні вона стоїть за Цезаріоном, своїм сином від Юлія Цезаря, і
+        Клеопатра VII, яка нібито першою у своєму роду вивчила єгипетську мову, далі будувала храм, закладений її
+        батьком для богині кохання й музики. На тильній стіні вона стоїть за Цезаріоном, своїм сином від Юлія Цезаря, і
         представляє його богам як наступного фараона. У 30 році до н. е. вона наклала на себе руки, а хлопця стратили за
         наказом Октавіана. Каменярі майже не спинялися. За Тиберія вони додали велику передню залу й вирізьбили римських
         імператорів у єгипетських пов’язках і коронах, з тими самими дарами, що їх приносили всі попередні царі.
