@@ -21,7 +21,7 @@ intro:
     рільництво ширилося від Близького Сходу до Оркнейських островів, громада за громадою вкладала величезну працю в
     мури, копальні, гробниці й кам’яні кола. Письма вони не мали, тож ми не знаємо ні їхніх імен, ні бодай слова про
     їхню віру. Що спонукало людей, які жили без держав і, схоже, без царів, працювати гуртом із таким розмахом? Ця
-    подорож іде за свідченнями на захід і не приховує, де вони уриваються.
+    подорож іде за свідченнями на захід і показує, де вони уриваються.
 chapters:
   - id: the-first-to-settle
     title: { en: The first to settle, uk: Перші осілі }
@@ -111,7 +111,7 @@ places:
         року Клаус Шмідт почав копати на цьому вапняковому пасмі й відкрив кола з Т-подібних стовпів заввишки до п’яти з
         половиною метрів, укритих зображеннями лисиць, вепрів, змій і грифів. Кістки в завалах належали диким газелям і
         турам, зерно теж було диким. Усе це зробили кам’яними знаряддями мисливці та збирачі більш як за шість тисяч
-        років до Стоунгенджа. Стовпи, схоже, зображають постаті: поперечина є головою без обличчя.
+        років до Стоунгенджа. Стовпи, схоже, зображають постаті: поперечина — це голова без обличчя.
     lookFor:
       en: >-
         The two central pillars of Building D have arms down their sides and long fingers meeting above a belt.
@@ -202,13 +202,13 @@ places:
         made a hill. Early on, while they were still learning to grow cereals, they built a stone wall, cut a ditch in
         the rock and raised a tower eight and a half metres high with a staircase inside. Kathleen Kenyon reached it in
         the 1950s, far below any layer that could have concerned Joshua. Higher up she found skulls whose faces had been
-        remodelled in plaster, with shells for eyes. Those who stayed in one place kept their dead with them.
+        remodelled in plaster, with shells for eyes.
       uk: >-
         Невичерпне джерело тримало людей на цьому місці в долині Йордану так довго, що з їхніх завалених глиняних осель
-        виріс пагорб. Ще тільки вчачись вирощувати злаки, вони звели кам’яний мур, видовбали в скелі рів і поставили
-        вежу заввишки вісім із половиною метрів зі сходами всередині. Кетлін Кеньйон дісталася до неї в 1950-х роках,
-        значно глибше за будь-який шар, що міг би стосуватися Ісуса Навина. Вище вона знайшла черепи з виліпленими
-        обличчями й мушлями замість очей. Осівши на одному місці, люди не розлучалися зі своїми померлими.
+        виріс пагорб. Вони ще тільки вчилися вирощувати злаки, а вже звели кам’яний мур, видовбали в скелі рів і
+        поставили вежу заввишки вісім із половиною метрів зі сходами всередині. Кетлін Кеньйон дісталася до неї в 1950-х
+        роках, значно глибше за будь-який шар, що міг би стосуватися Ісуса Навина. Вище вона знайшла черепи з
+        виліпленими з тиньку обличчями й мушлями замість очей.
     lookFor:
       en: >-
         Look down into Kenyon’s deep trench at the round tower; the opening in its top leads to the stairs.
@@ -224,14 +224,14 @@ places:
           Кеньйон вважала мур і вежу оборонними. Інші дослідники бачать у мурі захист від паводків, а у вежі обрядову
           споруду.
     access:
-      asOf: '2025-06'
+      asOf: '2026-01'
       note:
         en: >-
-          Jericho is in the Israeli-occupied West Bank. Checkpoints can close without notice and many governments warn
-          against travel; check current advice.
+          Jericho is in the Israeli-occupied West Bank. Checkpoints can close without notice and several governments
+          warn against travel; check current advice.
         uk: >-
-          Єрихон лежить на окупованому Ізраїлем Західному березі. Блокпости можуть закрити без попередження, а багато
-          держав застерігають від поїздок; перевірте чинні рекомендації.
+          Єрихон лежить на окупованому Ізраїлем Західному березі. Блокпости можуть закрити без попередження, а низка
+          держав застерігає від поїздок; перевірте чинні рекомендації.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ancient Jericho/Tell es-Sultan”'
@@ -314,11 +314,12 @@ places:
     lng: 33.34372
     role:
       en: >-
-        Farming travelled by boat. Cyprus has no native sheep, goats or fallow deer, so the ancestors of these villagers
-        had to ferry them, with seed corn, across some seventy kilometres of open sea. On the island they went their own
-        way, building round houses long after the mainland had turned to rectangles, and making bowls from stone instead
-        of clay. A household was a cluster of small flat-roofed cells around a yard. The whole hillside was closed off
-        by a thick wall, rebuilt farther out when the village grew, which implies decisions that bound everyone.
+        Farming travelled by boat. Cyprus had no sheep, goats or fallow deer before people came, so the ancestors of
+        these villagers had to ferry them, with seed corn, across some seventy kilometres of open sea. On the island
+        they went their own way, building round houses long after the mainland had turned to rectangles, and making
+        bowls from stone instead of clay. A household was a cluster of small flat-roofed cells around a yard. The whole
+        hillside was closed off by a thick wall, rebuilt farther out when the village grew, which implies decisions that
+        bound everyone.
       uk: >-
         Рільництво мандрувало й човнами. На Кіпрі не водилися ні вівці, ні кози, ні лані, тож предкам тутешніх селян
         довелося везти їх разом із посівним зерном через сімдесят кілометрів відкритого моря. На острові вони пішли
@@ -390,8 +391,8 @@ places:
         Nothing survived above ground. The ditch, bank and oak palisades were recreated on the excavated lines in 2005;
         the height of the posts is a guess.
       uk: >-
-        Над землею не вціліло нічого. Рів, вал і дубові частоколи відтворили за даними розкопок 2005 року; висота
-        стовпів є здогадом.
+        Над землею не вціліло нічого. Рів, вал і дубові частоколи 2005 року відтворили за даними розкопок; висоту
+        стовпів визначено здогадно.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Goseck Circle”'
@@ -462,7 +463,7 @@ places:
         3900 BCE farmers built villages on posts along the shore of Lake Constance, and whatever they dropped sank into
         airless mud: linen, fishing nets, hats of tree bast, bread, lumps of birch tar with tooth marks. Tree rings date
         their timbers to the year, and show that a village often lasted only a decade or two before people moved on. The
-        museum here lets you walk through what such finds imply.
+        museum here lets you walk through houses rebuilt from such finds.
       uk: >-
         Кам’яна доба була переважно дерев’яною, і саме в озерах довкола Альп це дерево вціліло. Приблизно від 3900 року
         до н. е. рільники ставили на берегах Боденського озера села на палях, і все, що падало їм із рук, тонуло в мулі
@@ -480,8 +481,8 @@ places:
         All the houses are replicas of Neolithic and Bronze Age buildings, put up in stages since 1922. The real remains
         lie under water nearby.
       uk: >-
-        Усі будинки є реконструкціями жител неоліту та бронзової доби, їх зводили поетапно від 1922 року. Справжні
-        рештки лежать неподалік під водою.
+        Усі будинки — реконструкції жител неоліту та бронзової доби, їх зводили поетапно від 1922 року. Справжні рештки
+        лежать неподалік під водою.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Pfahlbaumuseum Unteruhldingen”'
@@ -534,14 +535,14 @@ places:
           Учені сперечаються, скільки будинків стояло одночасно і чи були такі поселення постійними протомістами, чи
           місцями сезонних зібрань. Оцінки коливаються від кількох тисяч мешканців до приблизно 15 000.
     access:
-      asOf: '2025-06'
+      asOf: '2025-12'
       note:
         en: >-
-          Russian missiles and drones can strike the Cherkasy region, and many governments advise against travel to
-          Ukraine. The site lies under farmland, and the pin is approximate.
+          Russian missiles and drones strike the Cherkasy region, and many governments advise against travel to Ukraine.
+          The site lies under farmland, and the pin is approximate.
         uk: >-
-          Черкащині загрожують російські ракети й дрони, а багато держав радять не їхати до України. Поселення лежить
-          під полями, позначка на мапі приблизна.
+          Черкащину атакують російські ракети й дрони, а багато держав радять не їхати до України. Поселення лежить під
+          полями, позначка на мапі приблизна.
     sources:
       - kind: secondary
         citation: 'Pleiades gazetteer of ancient places, no. 102929719'
@@ -572,14 +573,14 @@ places:
         спосіб життя прижився далі від моря. На зверненому до сходу сонця схилі біля Евори перші скотарі почали ставити
         сторч округлі гранітні валуни. Серед коркових дубів їх лишилося близько 95, у двох суміжних огорожах, які,
         схоже, розширювали й перебудовували протягом багатьох поколінь. На кількох ледь видно ґирлиґи, кружала чи
-        схематичні обличчя, тож камені, можливо, зображають людське зібрання. Якщо прийняте датування правильне, це один
+        схематичні обличчя, тож камені, можливо, зображають людське зібрання. Якщо усталене датування правильне, це один
         із найдавніших кам’яних монументів Європи.
     lookFor:
       en: >-
         Come early or late in the day, when low sunlight brings out the worn carvings on the flattened faces of the
         larger stones.
       uk: >-
-        Приходьте вранці або надвечір, коли низьке сонце проявляє стерте різьблення на пласких боках більших каменів.
+        Приходьте вранці або надвечір, коли низьке сонце увиразнює стерте різьблення на пласких боках більших каменів.
     uncertainty:
       level: uncertain
       note:
@@ -595,6 +596,13 @@ places:
       uk: >-
         Коли 1964 року пам’ятку вперше описали, більшість каменів лежала. Згодом археологи підняли їх, орієнтуючись на
         розкопані гнізда.
+    access:
+      asOf: '2024-09'
+      note:
+        en: >-
+          To limit erosion, visitors follow a set circuit around the stones.
+        uk: >-
+          Щоб стримати ерозію ґрунту, для відвідувачів проклали маршрут довкола каменів.
     sources:
       - kind: secondary
         citation: 'Pleiades gazetteer of ancient places, no. 304492393'
@@ -690,10 +698,10 @@ places:
       uk: >-
         Коли будували цю гробницю, острів був пагорбом над річкою: море піднялося пізніше. Углиб кам’яного насипу веде
         коридор завдовжки 14 метрів, і майже кожну його плиту вкривають концентричні дуги, схожі на велетенські відбитки
-        пальців. Їх вибито кварцовою галькою там, куди ледве сягає денне світло. Будівничі вже мали власне минуле. У
-        1980-х роках на прихованому верхньому боці плити перекриття виявили частину зображення рогатих тварин, яке
-        продовжується на перекритті гробниці в Локмар’якері, за чотири кілометри звідси. Обидві плити є уламками одного
-        давнішого менгіра.
+        пальців. Їх вибито кварцовою галькою там, куди ледве сягає денне світло. Будівничі вже мали справу зі спадщиною
+        попередників. У 1980-х роках на прихованому верхньому боці плити перекриття виявили частину зображення рогатих
+        тварин, яке продовжується на перекритті гробниці в Локмар’якері, за чотири кілометри звідси. Обидві плити —
+        уламки одного давнішого менгіра.
     lookFor:
       en: >-
         Among the swirling lines of the passage, pick out the long, pointed axe blades carved in relief.
@@ -733,15 +741,15 @@ places:
       en: >-
         The largest of Menga’s roof slabs weighs about 150 tonnes, several times as much as any stone at Stonehenge, and
         it is of a soft rock that would have cracked if dropped. The builders brought 32 such blocks downhill from a
-        quarry, sank the uprights deep into bedrock sockets and leaned them inwards at a consistent angle. This was
-        engineering, learned and handed on without writing. Nearly all Iberian tombs open towards the sunrise. Menga
-        faces a mountain instead, La Peña de los Enamorados, where people had already painted a rock shelter.
+        quarry, sank the uprights deep into bedrock sockets and leaned them inwards at a consistent angle. Nearly all
+        Iberian tombs open towards the sunrise. Menga faces a mountain instead, La Peña de los Enamorados, where people
+        had already painted a rock shelter.
       uk: >-
         Найбільша плита перекриття Менги важить близько 150 тонн, у кілька разів більше за будь-який камінь Стоунгенджа,
         до того ж вона з м’якої породи й тріснула б від падіння. Будівничі спустили з каменярні 32 брили, глибоко
-        посадили опори в гнізда, видовбані в скелі, і нахилили їх досередини під однаковим кутом. Це вже інженерія, якої
-        навчалися і яку передавали без письма. Майже всі гробниці Піренейського півострова відкриваються на схід сонця.
-        Менга натомість дивиться на гору Пенья-де-лос-Енаморадос, де люди ще раніше розписали скельний навіс.
+        посадили опори в гнізда, видовбані в скелі, і нахилили їх досередини під однаковим кутом. Майже всі гробниці
+        Піренейського півострова відкриваються на схід сонця. Менга натомість дивиться на гору Пенья-де-лос-Енаморадос,
+        де люди ще раніше розписали скельний навіс.
     lookFor:
       en: >-
         Turn round inside the chamber: the entrance frames a mountain shaped like an upturned human face.
@@ -766,18 +774,18 @@ places:
     lng: 14.50688
     role:
       en: >-
-        Workmen cutting a cistern for new houses broke through its roof in 1902. Below lay three levels of chambers,
-        hollowed out of the limestone with antler and stone over many centuries, and the mingled bones of what was
-        estimated at seven thousand people. Malta’s islanders had given their dead a copy of the architecture of the
-        living. The finest rooms have uprights, lintels and overhanging roof courses that support nothing, being carved
-        from solid rock. Since the temples above ground have all lost their roofs, this is some of the best evidence of
-        how they looked.
+        Workmen cutting a cistern for new houses broke through the roof of this underground cemetery in 1902. Below lay
+        three levels of chambers, hollowed out of the limestone with antler and stone over many centuries, and the
+        mingled bones of what was estimated at seven thousand people. Malta’s islanders had given their dead a copy of
+        the architecture of the living. The finest rooms have uprights, lintels and overhanging roof courses that
+        support nothing, being carved from solid rock. Since the temples above ground have all lost their roofs, this is
+        some of the best evidence of how they looked.
       uk: >-
-        У 1902 році робітники, що довбали водозбірник для нових будинків, пробили його стелю. Унизу виявилися три яруси
-        камер, які століттями вирубували у вапняку рогом і каменем, та перемішані кістки, за оцінками, семи тисяч людей.
-        Мешканці Мальти дали своїм померлим копію архітектури живих. У найкращих залах є опори, перемички й навислі ряди
-        склепіння, які нічого не тримають, бо витесані із суцільної скелі. Наземні храми дахів не зберегли, тож це одне
-        з найкращих свідчень про їхній первісний вигляд.
+        У 1902 році робітники, що довбали водозбірник для нових будинків, пробили стелю цього підземного некрополя.
+        Унизу виявилися три яруси камер, які століттями вирубували у вапняку рогом і каменем, та перемішані кістки, за
+        оцінками, семи тисяч людей. Мешканці Мальти дали своїм померлим копію архітектури живих. У найкращих залах є
+        опори, перемички й навислі ряди склепіння, які нічого не тримають, бо витесані із суцільної скелі. Наземні храми
+        дахів не зберегли, тож це одне з найкращих свідчень про їхній первісний вигляд.
     lookFor:
       en: >-
         Spirals painted in red ochre still wind across the ceiling of the so-called Oracle Room.
@@ -810,7 +818,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Hal_Saflieni_Hypogeum_%E2%80%93_Middle_Level_%E2%80%93_The_Central_Chamber.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Hal_Saflieni_Hypogeum_%E2%80%93_Middle_Level_%E2%80%93_The_Central_Chamber.jpg?width=1280
   - id: hagar-qim
-    title: { en: Ħaġar Qim, uk: Хаджар-Кім }
+    title: { en: Ħaġar Qim, uk: Хаджар-Ім }
     locality: { en: Qrendi, uk: Кренді }
     date: { en: c. 3600–2500 BCE, uk: бл. 3600–2500 до н. е. }
     country: MT
@@ -827,7 +835,7 @@ places:
         building stopped throughout Malta, perhaps as drought and worn-out soil overtook the farmers who fed it.
       uk: >-
         Кілька тисяч людей на островах без металу створили одні з найдавніших наземних кам’яних будівель із продуманим
-        фасадом. У Хаджар-Кімі він увігнутий, складений із тесаних плит, з лавою біля підніжжя й дверима посередині, що
+        фасадом. У Хаджар-Імі він увігнутий, складений із тесаних плит, з лавою біля підніжжя й дверима посередині, що
         ведуть до заокруглених зал. Один із каменів зовнішньої стіни має понад шість метрів завдовжки. Під час розкопок,
         розпочатих 1839 року, тут знайшли вівтарі й статуетки дуже огрядних постатей невизначеної статі. Близько 2500
         року до н. е. храми перестали будувати на всій Мальті, можливо через посуху й виснаження ґрунтів, які годували
@@ -837,6 +845,13 @@ places:
         Find the oval hole in one chamber wall, through which the rising sun shines at midsummer.
       uk: >-
         Знайдіть у стіні однієї із зал овальний отвір, крізь який світить вранішнє сонце в дні літнього сонцестояння.
+    reconstruction:
+      en: >-
+        The upper part of the façade was restored in the 20th century. The carved altar and spiral slab are replicas of
+        originals now in Valletta.
+      uk: >-
+        Верхню частину фасаду відновили у XX столітті. Різьблений вівтар і плиту зі спіралями замінено копіями,
+        оригінали зберігають у Валлетті.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Megalithic Temples of Malta”'
@@ -866,14 +881,14 @@ places:
         a slot above the door and reach along 19 metres of passage to his feet. It stayed for about seventeen minutes.
         The whole mound, some 85 metres across, had been planned around that moment, and its corbelled roof still keeps
         out the rain. DNA published in 2020 showed that one man buried here was the child of very close relatives. Some
-        read that as the mark of a sacred dynasty; others find one skull too little to go on.
+        read that as the mark of a sacred dynasty; others find one fragment of skull too little to go on.
       uk: >-
         21 грудня 1967 року археолог Майкл О’Келлі стояв сам у камері й побачив, як промінь вранішнього сонця пройшов
         крізь щілину над входом і 19-метровим коридором дістався його ніг. Світло трималося близько сімнадцяти хвилин.
         Увесь курган діаметром десь 85 метрів спланували заради цієї миті, а його ступінчасте склепіння досі не
         пропускає дощу. Дослідження ДНК, оприлюднене 2020 року, показало, що один із похованих тут чоловіків народився
-        від дуже близьких родичів. Одні вбачають у цьому ознаку священної династії, іншим одного черепа для такого
-        висновку замало.
+        від дуже близьких родичів. Одні вбачають у цьому ознаку священної династії, іншим одного уламка черепа для
+        такого висновку замало.
     lookFor:
       en: >-
         Above the entrance stone with its spirals are two openings: the lower for people and the upper for the sun.
@@ -940,7 +955,7 @@ places:
         всередині тепер стоїть частина села. Його рів, викопаний кайлами з оленячого рогу, мав близько дев’яти метрів
         завглибшки, а вал із білої крейди насипали ззовні, де для оборони він ні до чого. Усередині стояло найбільше з
         відомих кам’яних кіл, приблизно зі ста необроблених брил пісковику, а в ньому ще два менші. У середньовіччі
-        селяни закопали багато каменів, а їхні нащадки кололи інші вогнем на будівництво хат.
+        селяни закопали багато каменів, а їхні нащадки розколювали інші вогнем, щоб мурувати з них хати.
     lookFor:
       en: >-
         At the southern entrance, stand beside the two huge portal stones, then follow the avenue of paired stones
@@ -986,7 +1001,7 @@ places:
       uk: >-
         Спершу це був обведений ровом майданчик, де ховали спалених небіжчиків. Через п’ять століть з’явилися брили
         пісковику: обтесані, з’єднані по-теслярськи й зорієнтовані на схід сонця в літнє сонцестояння та захід у зимове.
-        Матеріал збирали з усього острова: менші «блакитні камені» походять із західного Вельсу, а Вівтарний камінь, за
+        Матеріал збирали з усього острова: менші «блакитні камені» походять із західного Уельсу, а Вівтарний камінь, за
         дослідженням 2024 року, з північного сходу Шотландії, за якихось 700 кілометрів. На зимові бенкети в сусідньому
         Даррінгтон-Воллсі худобу приганяли здалеку. За кілька поколінь прийшли нові люди з металом, і сили почали
         віддавати курганам для окремих осіб.
@@ -994,7 +1009,7 @@ places:
       en: >-
         The knob on top of the tallest stone is a tenon that once fitted a socket in its fallen lintel.
       uk: >-
-        Виступ на верхівці найвищого каменя є шипом, що колись входив у гніздо поваленої тепер перемички.
+        Виступ на верхівці найвищого каменя — це шип, що колись входив у гніздо поваленої тепер перемички.
     uncertainty:
       level: disputed
       note:
@@ -1040,15 +1055,16 @@ places:
     role:
       en: >-
         Orkney looks remote on a modern map, but the idea of a stone circle inside a ditch may have started here.
-        Stenness is centuries older than the great rings of southern England, and the grooved pottery found in it spread
-        from these islands across Britain and Ireland. Of eleven or twelve thin flagstone blades, four still stand, the
-        tallest over five metres, on a neck of land between two lochs. The layout repeats that of the houses in the
-        adjoining village of Barnhouse, as if the builders had made one home large enough for everybody.
+        Stenness is centuries older than the great rings of southern England, and the grooved style of pottery found in
+        it seems to have spread from these islands across Britain and Ireland. Of eleven or twelve thin flagstone
+        blades, four still stand, the tallest over five metres, on a neck of land between two lochs. The layout repeats
+        that of the houses in the adjoining village of Barnhouse, as if the builders had made one home large enough for
+        everybody.
       uk: >-
         На сучасній мапі Оркнеї здаються далекою околицею, але задум кам’яного кола в кільці рову, можливо, народився
         саме тут. Стеннес на кілька століть давніший за великі кола Південної Англії, а знайдена в ньому жолобчаста
-        кераміка поширилася з цих островів на всю Британію та Ірландію. З одинадцяти чи дванадцяти тонких плит на
-        перешийку між двома озерами стоять чотири, найвища має понад п’ять метрів. План кола повторює план жител
+        кераміка, схоже, поширилася з цих островів на всю Британію та Ірландію. З одинадцяти чи дванадцяти тонких плит
+        на перешийку між двома озерами стоять чотири, найвища має понад п’ять метрів. План кола повторює план жител
         сусіднього селища Барнгаус, ніби будівничі звели один дім, у якому вистачило б місця всім.
     lookFor:
       en: >-
@@ -1089,17 +1105,17 @@ places:
     lng: -3.34175
     role:
       en: >-
-        After so many tombs and circles, here are the builders at home. A storm in 1850 stripped the dunes from a
-        cluster of houses sunk for warmth in their own household refuse and linked by low covered passages. Timber was
-        scarce on Orkney, so the furniture was made of flagstone and is still in place: box beds, shelves, a central
-        hearth, small tanks in the floor. The inhabitants kept cattle and sheep, grew barley, fished and made bone
-        beads. Their houses are all much alike, and none is fit for a chief.
+        After so many tombs and circles, here are the builders at home. A storm in 1850 is said to have stripped the
+        dunes from a cluster of houses sunk for warmth in their own household refuse and linked by low covered passages.
+        Timber was scarce on Orkney, so the furniture was made of flagstone and is still in place: box beds, shelves, a
+        central hearth, small tanks in the floor. The inhabitants kept cattle and sheep, grew barley, fished and made
+        bone beads. Their houses are all much alike, and none is fit for a chief.
       uk: >-
-        Після стількох гробниць і кіл нарешті можна побачити будівничих удома. Буря 1850 року зірвала дюни з гурту
-        жител, заглиблених задля тепла в купи побутових відходів і сполучених низькими критими переходами. Дерева на
-        Оркнеях бракувало, тому меблі робили з кам’яних плит, і вони досі на місці: ліжка-скрині, полиці, вогнище
-        посередині, невеликі резервуари в підлозі. Мешканці тримали корів і овець, сіяли ячмінь, рибалили й робили
-        кістяне намисто. Усі їхні оселі дуже схожі, і жодна не скидається на дім вождя.
+        Після стількох гробниць і кіл нарешті можна побачити будівничих удома. Розповідають, що буря 1850 року відкрила
+        з-під дюн кілька жител, заглиблених задля тепла в купи побутових відходів і сполучених низькими критими
+        переходами. Дерева на Оркнеях бракувало, тому меблі робили з кам’яних плит, і вони досі на місці: ліжка-скрині,
+        полиці, вогнище посередині, невеликі резервуари в підлозі. Мешканці тримали корів і овець, сіяли ячмінь,
+        рибалили й робили кістяне намисто. Усі їхні оселі дуже схожі, і жодна не скидається на дім вождя.
     lookFor:
       en: >-
         In House 1, the stone dresser stands directly opposite the door, the first thing that a guest would see.
