@@ -16,12 +16,12 @@ intro:
     places on earth where civilisation arose unprompted. It then climbs to Cusco and follows the royal roads outwards,
     to ask how so much was built so quickly and how a small Spanish force could seize it.
   uk: >-
-    Інки правили чотирма тисячами кілометрів гір і пустель без грошей, заліза, возів і абетки. Свою імперію вони зібрали
-    приблизно за століття й любили повторювати, що до них тут панувала сама дикість. Насправді майже все, чим вони
-    користувалися, від терас і доріг до вузликових записів і трудової повинності, за попередні чотири тисячі років
-    випробували інші. Ця подорож починається з тих попередників, в одному з небагатьох місць на Землі, де цивілізація
-    виникла самостійно. Далі вона піднімається до Куско й розходиться царськими дорогами, щоб з’ясувати, як удалося так
-    швидко стільки збудувати і як усе це зміг захопити невеликий іспанський загін.
+    Не маючи ні грошей, ні заліза, ні возів, ні абетки, інки правили горами й пустелями, що простяглися на чотири тисячі
+    кілометрів. Свою імперію вони зібрали приблизно за століття й любили повторювати, що до них тут панувала сама
+    дикість. Насправді майже все, чим вони користувалися, від терас і доріг до вузликових записів і трудової повинності,
+    за попередні чотири тисячі років випробували інші. Ця подорож починається з тих попередників, в одному з небагатьох
+    місць на Землі, де цивілізація виникла самостійно. Далі вона піднімається до Куско й розходиться царськими дорогами,
+    щоб з’ясувати, як удалося так швидко стільки збудувати і як усе це зміг захопити невеликий іспанський загін.
 chapters:
   - id: first-temples-and-desert-lines
     title: { en: First temples and desert lines, uk: Перші храми й лінії в пустелі }
@@ -104,14 +104,13 @@ places:
         own, before they had even begun to make pottery. They irrigated cotton and exchanged it with fishing villages,
         which needed nets and sent back anchovies. The fill for the mounds was carried in reed bags and left in place,
         bag and all, which has allowed it to be radiocarbon dated. Ruth Shady, who began excavating in 1994, has
-        reported no fortifications, but did find 32 flutes made of bird bone. The Andean habit of building together
-        starts here.
+        reported no fortifications, but did find 32 flutes made of bird bone.
       uk: >-
         Коли в Єгипті будували піраміди, мешканці долини Супе зводили шість власних великих платформ, ще навіть не
-        знаючи гончарства. Вони вирощували на зрошуваних полях бавовну й міняли її в рибальських селах, яким були
-        потрібні сіті, на анчоуси. Каміння для насипів носили в очеретяних сітках і клали разом із ними, завдяки чому
-        споруди вдалося датувати радіовуглецевим методом. Рут Шаді, яка почала розкопки 1994 року, не виявила укріплень,
-        зате знайшла 32 флейти з пташиних кісток. Звідси бере початок андський звичай будувати гуртом.
+        знаючи гончарства. Вони вирощували на зрошуваних полях бавовну й міняли її на анчоуси в рибалок, яким були
+        потрібні сіті. Каміння для насипів носили в очеретяних сітках і клали разом із ними, завдяки чому споруди
+        вдалося датувати радіовуглецевим методом. Рут Шаді, яка почала розкопки 1994 року, не виявила укріплень, зате
+        знайшла 32 флейти з пташиних кісток.
     lookFor:
       en: >-
         A sunken circular court lies at the foot of the largest pyramid’s stairway, a form that Andean builders repeated
@@ -168,7 +167,8 @@ places:
       en: >-
         Go into the galleries to see that image, the Lanzón, still fixed where two narrow passages cross.
       uk: >-
-        Зайдіть у галереї, щоб побачити цього ідола, Лансон, на його первісному місці, на перетині двох вузьких ходів.
+        Зайдіть у галереї, щоб побачити цього ідола, відомого як Лансон, на його первісному місці, на перетині двох
+        вузьких ходів.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Chavin (Archaeological Site)”'
@@ -297,16 +297,18 @@ places:
     role:
       en: >-
         Moche pots show defeated warriors stripped, roped together and killed so that their blood can be offered in a
-        goblet. This was taken for myth until 1995, when Steve Bourget found the remains of about seventy young men in a
-        court of this temple, some lying in mud left by the rare rains of El Niño. The building is a stack of temples,
-        each buried inside the next, which preserved their painted reliefs. Many of its millions of bricks carry makers’
-        marks, probably the tallies of communities delivering their quota: an early trace of tax paid in labour.
+        goblet. The victims themselves came to light in 1995, when Steve Bourget found the remains of about seventy
+        young men in a court of this temple, some lying in mud left by the rare rains of El Niño. The building is a
+        stack of temples, each buried inside the next, which preserved their painted reliefs. Many of its millions of
+        bricks carry makers’ marks, probably the tallies of communities delivering their quota: an early trace of tax
+        paid in labour.
       uk: >-
-        На посуді моче переможених воїнів роздягають, зв’язують і вбивають, щоб піднести їхню кров у келиху. Це вважали
-        міфом, аж поки 1995 року Стів Бурже знайшов у дворі цього храму рештки близько сімдесяти молодих чоловіків;
-        дехто лежав у багні від рідкісних злив Ель-Ніньйо. Споруда складається з кількох храмів, кожен із яких
-        замуровано в наступному, тому їхні розфарбовані рельєфи вціліли. Багато з мільйонів цеглин мають позначки
-        виробників: мабуть, так громади звітували про виконану норму. Це ранній слід податку, який сплачували працею.
+        На кераміці культури моче зображено, як переможених воїнів роздягають, зв’язують і вбивають, щоб піднести їхню
+        кров у келиху. Самих жертв виявили 1995 року: Стів Бурже знайшов у дворі цього храму рештки близько сімдесяти
+        молодих чоловіків; дехто лежав у багні від рідкісних злив Ель-Ніньйо. Споруда складається з кількох храмів,
+        кожен із яких замуровано в наступному, тому їхні розфарбовані рельєфи вціліли. Багато з мільйонів цеглин мають
+        позначки виробників: мабуть, так громади звітували про виконану норму. Це ранній слід податку, який сплачували
+        працею.
     lookFor:
       en: >-
         On the lowest tier of the great north façade, warriors lead a file of naked captives by a rope.
@@ -333,12 +335,12 @@ places:
         pottery as far away as Chile. The city emptied around 1000. The Inca, finding the ruins, declared that the world
         had been created here; local people told Cieza de León in 1549 that the buildings were far older than any Inca.
       uk: >-
-        На висоті 3850 метрів, біля озера Тітікака, приморозки трапляються будь-якого місяця. Тіуанако годувало тут ціле
-        місто, вирощуючи картоплю на насипних грядах між каналами, що зберігали денне тепло, а по кукурудзу посилало
-        каравани лам до своїх колоній у низинах. Його каменярі тесали з андезиту взаємозамінні блоки, а його бог із
-        жезлами трапляється на тканинах і посуді аж у Чилі. Близько 1000 року місто спорожніло. Інки, побачивши руїни,
-        оголосили, що тут було створено світ; місцеві жителі 1549 року казали Сьєсі де Леону, що ці споруди набагато
-        давніші за інків.
+        На висоті 3850 метрів, біля озера Тітікака, приморозки трапляються будь-якого місяця. Проте Тіуанако
+        прогодовувало своїх мешканців, вирощуючи картоплю на насипних грядах між каналами, що зберігали денне тепло, а
+        по кукурудзу посилало каравани лам до своїх колоній у низинах. Його каменярі тесали з андезиту взаємозамінні
+        блоки, а його бог із жезлами трапляється на тканинах і посуді аж у Чилі. Близько 1000 року місто спорожніло.
+        Інки, побачивши руїни, оголосили, що тут було створено світ; місцеві жителі 1549 року казали Сьєсі де Леону, що
+        ці споруди набагато давніші за інків.
     lookFor:
       en: >-
         On the Gateway of the Sun, cut from one block, rows of winged attendants run towards the god with two staffs.
@@ -385,7 +387,7 @@ places:
       uk: >-
         За вісім століть до інкських завоювань інша гірська держава заснувала колонію за тридцять кілометрів від Куско.
         Уарі, чия столиця лежала біля Аякучо, збудували Пікільякту як сувору сітку приблизно із семисот споруд, не
-        зважаючи на рельєф. Стіни сягали двох і трьох поверхів, дверей було мало, вулиць іще менше, тож за кожним рухом
+        зважаючи на рельєф. Стіни сягали двох-трьох поверхів, дверей було мало, вулиць іще менше, тож за кожним рухом
         можна було стежити; у дворах, схоже, частували кукурудзяним пивом місцевих ватажків. Місто покинули
         недобудованим. Дороги, провінційні центри й вузликові записи були вже в уарі, а інки виростали поруч із їхніми
         руїнами.
@@ -423,7 +425,7 @@ places:
       uk: >-
         Там, де Анди спадають до Амазонії, чачапоя жили незалежними громадами на вершинах і будували з розмахом без
         жодної імперії. Цей хребет на висоті 3000 метрів вони перетворили на платформу завдовжки майже 600 метрів,
-        обличкувавши її вапняковими мурами заввишки до 20 метрів, а нагорі тісно поставили понад чотириста круглих
+        облицювавши її вапняковими мурами заввишки до 20 метрів, а нагорі тісно поставили понад чотириста круглих
         будинків. Інки підкорили цей край близько 1470 року, не раз придушували повстання й виселили значну частину
         людності. Кривда не забулася: коли прийшли іспанці, ватажки чачапоя були серед їхніх перших союзників.
     lookFor:
@@ -478,11 +480,11 @@ places:
         Pizarro rode here for the treasure, forced his way into the sanctuary and found a small dark room with a wooden
         post in it.
       uk: >-
-        Бог цього святилища над Тихим океаном насилав землетруси й відповідав на запитання, а його оракул переживав одну
-        державу за іншою. Прочани тижнями постили, перш ніж наблизитися, і тисячі людей поховано біля нього. Коли
-        близько 1470 року узбережжя захопили інки, вони визнали цей культ надто сильним, щоб його забороняти. Жерців
-        лишили на місці, поруч, на вищому пагорбі, звели храм Сонця, а до оракула зверталися й самі. У 1533 році Ернандо
-        Пісарро приїхав сюди по скарби, вдерся до святилища й побачив темну комірчину з дерев’яним стовпом.
+        Бог цього святилища над Тихим океаном насилав землетруси й відповідав на запитання, а його оракул пережив не
+        одну державу. Прочани тижнями постили, перш ніж наблизитися, і тисячі людей поховано біля нього. Коли близько
+        1470 року узбережжя захопили інки, вони визнали цей культ надто сильним, щоб його забороняти. Жерців лишили на
+        місці, поруч, на вищому пагорбі, звели храм Сонця, а до оракула зверталися й самі. У 1533 році Ернандо Пісарро
+        приїхав сюди по скарби, вдерся до святилища й побачив темну комірчину з дерев’яним стовпом.
     lookFor:
       en: >-
         In the site museum, see the two-faced wooden idol unearthed in 1938, which may be the oracle’s image.
@@ -525,8 +527,8 @@ places:
         kept his palace, obliging his heir to build another. Thousands of weavers and metalworkers lived outside. After
         conquering the city in about 1470, the Inca took its ruler, Minchançaman, to Cusco, along with his goldsmiths.
       uk: >-
-        Чимор, що володів приблизно тисячею кілометрів узбережжя, був єдиним рівним інкам суперником. Його столиця є
-        найбільшим глиняним містом Америки. У центрі стоять дев’ять чи десять царських садиб, кожна з власними дворами,
+        Чимор, що володів приблизно тисячею кілометрів узбережжя, був єдиним рівним інкам суперником. Його столиця —
+        найбільше глиняне місто Америки. У центрі стоять дев’ять чи десять царських садиб, кожна з власними дворами,
         коморами, криницями й поховальною платформою за мурами заввишки до дев’яти метрів; можливо, померлий цар
         зберігав свій палац за собою, і спадкоємець мусив будувати новий. За мурами жили тисячі ткачів і майстрів з
         обробки металу. Здобувши місто близько 1470 року, інки вивезли до Куско його правителя Мінчансамана разом із
@@ -611,11 +613,12 @@ places:
         it was the scene of the fiercest fighting in the siege of Cusco; afterwards the Spaniards carted off every stone
         they could move.
       uk: >-
-        Піддані інків сплачували податок почерговою працею, мітою, і цей пагорб над Куско показує, на що її вистачало.
-        Сьєсі де Леону розповідали, що тут позмінно працювало двадцять тисяч чоловіків: ламали камінь, тягли його
-        линвами, припасовували. Три зубчасті мури простяглися приблизно на 400 метрів, а найбільші брили, вагою понад
-        сто тонн, оббивали кам’яними молотами. Комплекс був водночас храмом, складом і арсеналом. У 1536 році тут
-        точилися найзапекліші бої під час облоги Куско, а потім іспанці вивезли все каміння, яке змогли зрушити.
+        Піддані інків сплачували податок почерговою працею, яку називали «міта», і цей пагорб над Куско показує, на що
+        її вистачало. Сьєсі де Леону розповідали, що тут позмінно працювало двадцять тисяч чоловіків: ламали камінь,
+        тягли його линвами, припасовували. Три зубчасті мури простяглися приблизно на 400 метрів, а найбільші брили,
+        вагою понад сто тонн, оббивали кам’яними молотами. Комплекс був водночас храмом, складом і арсеналом. У 1536
+        році тут точилися найзапекліші бої під час облоги Куско, а потім іспанці вивезли все каміння, яке змогли
+        зрушити.
     lookFor:
       en: >-
         Low on the great blocks, look for the hollows that probably took levers and props while each stone was being
@@ -648,13 +651,13 @@ places:
         the terraces, which carried warm-country crops up cold mountainsides. At Moray, at about 3,500 metres, Inca
         engineers lined a group of natural sinkholes with concentric rings, the largest some 30 metres deep. Spring
         water was led from level to level, and the bottom drains so well that it does not flood. The harvest from so
-        small an area cannot have repaid the work; this was farming as a display of mastery.
+        small an area can hardly have repaid the work.
       uk: >-
         Імперія, що брала податки працею, мусила годувати працівників, а передусім поїти їх кукурудзяним пивом. Звідси й
         тераси, які піднімали теплолюбні культури на холодні схили. У Мораї, на висоті близько 3500 метрів, інкські
         інженери виклали концентричними кільцями кілька природних карстових лійок, найбільша з яких має десь 30 метрів
         завглибшки. Джерельну воду пускали з рівня на рівень, а дно так добре її відводить, що його не затоплює. Урожай
-        із такої малої площі не міг окупити праці: тут рільництво мало показувати майстерність і владу.
+        із такої малої площі навряд чи міг окупити цю працю.
     lookFor:
       en: >-
         Flat stones projecting from the terrace walls form flights of steps, set in a regular pattern down the bowl.
@@ -669,6 +672,13 @@ places:
         uk: >-
           За популярною гіпотезою, Морай був дослідною станцією з окремим мікрокліматом на кожному рівні. Жодне раннє
           джерело цього не підтверджує, і інші вчені бачать тут обрядове місце.
+    reconstruction:
+      en: >-
+        The terraces of the largest bowl have been extensively restored in modern times, and one side was repaired again
+        after collapsing in the rains of 2010.
+      uk: >-
+        Тераси найбільшої лійки значною мірою відновлено вже в наш час, а один схил довелося ремонтувати ще раз після
+        обвалу під час злив 2010 року.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Moray (Inca ruin)”'
@@ -701,7 +711,7 @@ places:
         на сідловині над Урубамбою, майже напевно належав Пачакутекові: теплий прихисток від зими в Куско, зі
         святилищами, зверненими до навколишніх вершин, і кількома сотнями слуг. Їхні поховання свідчать, що вони
         походили з усієї імперії, навіть з Амазонії. Значну частину праці сховано під землею, у підмурках і дренажі.
-        Іспанці цим місцем не цікавилися, а 1911 року його показали Гайремові Бінгему селяни, які обробляли тутешні
+        Іспанці цим місцем не цікавилися, а 1911 року його показали Гайрамові Бінгему селяни, які обробляли тутешні
         тераси.
     lookFor:
       en: >-
@@ -720,9 +730,11 @@ places:
       asOf: '2025-06'
       note:
         en: >-
-          Entry is by timed ticket for a fixed circuit, with a daily limit. Tickets can sell out months ahead.
+          Entry is by timed ticket for a fixed circuit, with a daily limit. No circuit covers the whole site, and
+          tickets can sell out months ahead.
         uk: >-
-          Вхід за квитком на визначений час і маршрут, діє денна квота. Квитки можуть розкупити за кілька місяців.
+          Вхід за квитком на визначений час і маршрут, діє денна квота. Жоден маршрут не охоплює всієї пам’ятки, а
+          квитки можуть розкупити за кілька місяців.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Historic Sanctuary of Machu Picchu”'
@@ -793,14 +805,14 @@ places:
         On the last ridges above the Bolivian lowlands the Inca found a sandstone outcrop, some 220 metres long, that
         was already sacred. As usual they adopted the shrine and added to it, cutting niches, seats and channels, and
         laid out a provincial centre alongside with a plaza and a great hall. This was about as far east as their system
-        worked. It depended on settled farmers who could be counted and set to work, and the mobile Guaraní of the
-        plains were neither. They raided the frontier and, according to a later account, overran this outpost.
+        worked. It depended on villagers who could be counted and set to work, and the Guaraní of the plains would
+        submit to neither. They raided the frontier and, according to a later account, overran this outpost.
       uk: >-
         На останніх хребтах над болівійськими низовинами інки знайшли пісковикову скелю завдовжки близько 220 метрів,
         яку вже вважали священною. За своїм звичаєм вони перейняли святиню й доповнили її нішами, сидіннями та жолобами,
         а поруч заклали провінційний центр із майданом і великою залою. Далі на схід їхня система не діяла. Вона
-        трималася на осілих рільниках, яких можна порахувати й поставити до роботи, а рухливі гуарані з рівнин такими не
-        були. Вони нападали на прикордоння і, за пізнішою оповіддю, захопили цей форпост.
+        трималася на селянах, яких можна порахувати й поставити до роботи, а гуарані з рівнин не давалися ні на те, ні
+        на інше. Вони нападали на прикордоння і, за пізнішою оповіддю, захопили цей форпост.
     lookFor:
       en: >-
         From the viewing platform, find the two long parallel grooves flanked by zigzags, known as the rattlesnake.
@@ -840,13 +852,13 @@ places:
     lng: -78.87500
     role:
       en: >-
-        Some 1,600 kilometres from Cusco, masons built a wall as finely fitted as any in the capital. It stands on a
-        holy place of the Cañari, whom the Inca subdued only after hard fighting. The emperor Huayna Capac spent his
+        More than 1,400 kilometres from Cusco, masons built a wall as finely fitted as any in the capital. It stands on
+        a holy place of the Cañari, whom the Inca subdued only after hard fighting. The emperor Huayna Capac spent his
         last years campaigning in this northern country and died there in about 1527, in an epidemic that may have been
         smallpox travelling ahead of the Europeans. His sons Huáscar and Atahualpa went to war. The Cañari backed the
         loser, were massacred for it, and offered their services to Pizarro as soon as he appeared.
       uk: >-
-        Приблизно за 1600 кілометрів від Куско каменярі склали мур, припасований не гірше за столичні. Він стоїть на
+        Більш як за 1400 кілометрів від Куско каменярі склали мур, припасований не гірше за столичні. Він стоїть на
         священному місці каньярі, яких інки підкорили лише після тяжких боїв. Імператор Уайна Капак провів останні роки
         в походах у цьому північному краї й помер тут близько 1527 року від пошесті, можливо віспи, що випередила
         європейців. Його сини Уаскар і Атауальпа розпочали війну. Каньярі підтримали того, хто програв, зазнали за це
@@ -883,19 +895,21 @@ places:
         Atahualpa had just won the civil war, and had tens of thousands of soldiers with him, when he agreed to meet 168
         strangers in the square of Cajamarca on 16 November 1532. They charged out with horses and guns, killed
         thousands of his attendants and took him alive. He offered to fill a room once with gold and twice with silver,
-        and the empire, which obeyed only him, delivered. Pizarro melted down some six tonnes of gold and had him
+        and on the prisoner’s orders the empire delivered. Pizarro melted down some six tonnes of gold and had him
         garrotted anyway in July 1533. This is the only Inca building left in the town.
       uk: >-
         Атауальпа щойно виграв міжусобну війну й мав при собі десятки тисяч вояків, коли погодився зустрітися зі 168
         чужинцями на майдані Кахамарки 16 листопада 1532 року. Ті вдарили із засідки кіннотою й вогнепальною зброєю,
         перебили тисячі людей із його почту, а його самого взяли живим. Він пообіцяв наповнити кімнату раз золотом і
-        двічі сріблом, і імперія, яка слухалася тільки його, усе доправила. Пісарро переплавив близько шести тонн
+        двічі сріблом, і з наказу полоненого імперія почала звозити скарби. Пісарро переплавив близько шести тонн
         золота, а в липні 1533 року однаково наказав задушити бранця. Це єдина інкська будівля, що вціліла в місті.
     lookFor:
       en: >-
-        A modern line on the wall marks the height of a raised hand, the level to which the gold was promised.
+        Look through a doorway for the modern red line that marks the height of a raised hand, the level to which the
+        gold was promised.
       uk: >-
-        Сучасна риска на стіні позначає висоту піднятої руки: до цього рівня мало сягати обіцяне золото.
+        Зазирніть у двері: сучасна червона риска на стіні позначає висоту піднятої руки: до цього рівня мало сягати
+        обіцяне золото.
     uncertainty:
       level: disputed
       note:
@@ -972,7 +986,7 @@ places:
         Понад тридцять років Манко та його сини зберігали в лісах за перевалами маленьку державу інків: робили набіги,
         вели перемовини, підтримували культ Сонця. У червні 1572 року військо віцекороля Толедо ввійшло до їхньої
         столиці й застало її спаленою та порожньою. Останнього правителя, Тупака Амару, схопили нижче за течією й стяли
-        на головному майдані Куско. Гайрем Бінгем бачив ці руїни 1911 року, але волів вважати загубленим містом
+        на головному майдані Куско. Гайрам Бінгем бачив ці руїни 1911 року, але волів вважати загубленим містом
         Мачу-Пікчу. Пізніші експедиції та іспанські звіти, у яких згадано палац під черепицею, довели, що столиця була
         тут.
     lookFor:
@@ -985,10 +999,12 @@ places:
       note:
         en: >-
           The site is reached by rough roads and on foot, and lies near the VRAEM coca-growing region, which several
-          governments advise avoiding. Go with a local guide and check current advice.
+          governments advise avoiding because of drug trafficking and armed groups. Go with a local guide and check
+          current advice.
         uk: >-
-          Сюди добираються поганими дорогами й пішки. Поруч лежить район вирощування коки VRAEM, якого кілька держав
-          радять уникати. Вирушайте з місцевим провідником і перевірте чинні рекомендації.
+          Сюди дістаються поганими дорогами й пішки. Поруч лежить район вирощування коки VRAEM, якого кілька держав
+          радять уникати через наркоторгівлю та збройні угруповання. Вирушайте з місцевим провідником і перевірте чинні
+          рекомендації.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Vilcabamba, Peru”'
