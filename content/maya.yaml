@@ -103,7 +103,7 @@ places:
       uk: >-
         Тихоокеанським схилом попід вулканами ходили торговці какао й обсидіаном, а з ними мандрували ідеї. У цьому
         місті на терасах давніші скульптори працювали в манері ольмеків з узбережжя Мексиканської затоки, витесуючи з
-        валунів товстогубі обличчя й зігнуті постаті. Їхні наступники створили дещо нове: вертикальну плиту з профілем
+        валунів товстогубі обличчя й зігнуті постаті. Їхні наступники створили щось нове: вертикальну плиту з профілем
         правителя, стовпчиком знаків і датою та вівтарем біля підніжжя. Цього взірця царі мая дотримуватимуться наступні
         вісімсот років. Громади мая й тепер приходять палити жертовні дари перед давніми каменями.
     lookFor:
@@ -138,22 +138,22 @@ places:
     role:
       en: >-
         When archaeologists began digging here around 1980, they expected a city of this size to belong to the height of
-        Maya civilisation. The pottery said that it was many centuries older. The Danta complex, built up in platforms
+        Maya civilisation. The pottery showed that it was many centuries older. The Danta complex, built up in platforms
         over a natural rise, stands about 72 metres above the forest floor, and raised causeways run out to a network of
         neighbouring towns. Everything was coated in thick lime plaster, which took great quantities of firewood to make
         and may have helped to strip the land. By about 150 CE the city was largely deserted, seven centuries before the
         more famous collapse.
       uk: >-
-        Коли близько 1980 року археологи почали тут копати, вони сподівалися, що таке велике місто належить до часів
-        розквіту мая. Кераміка показала, що воно на багато століть давніше. Комплекс Ла-Данта, зведений платформами на
-        природному підвищенні, здіймається над лісом приблизно на 72 метри, а насипні дороги ведуть від нього до цілої
-        мережі сусідніх міст. Усе вкривав товстий вапняний тиньк, на випалювання якого йшло безліч дров, і це, можливо,
-        допомогло знелісити край. Близько 150 року місто майже спорожніло, за сім століть до відомішого занепаду.
+        Коли близько 1980 року археологи почали тут копати, вони гадали, що таке велике місто належить до часів розквіту
+        мая. Кераміка показала, що воно на багато століть давніше. Комплекс Ла-Данта, зведений платформами на природному
+        підвищенні, має близько 72 метрів від підніжжя до вершини, а насипні дороги ведуть від нього до цілої мережі
+        сусідніх міст. Усе вкривав товстий вапняний тиньк, на випалювання якого йшло безліч дров, і це, можливо,
+        прискорило знеліснення краю. Близько 150 року місто майже спорожніло, за сім століть до відомішого занепаду.
     lookFor:
       en: >-
         From the top of La Danta, several of the wooded hills on the horizon are the pyramids of other cities.
       uk: >-
-        З вершини Ла-Данти видно лісисті горби на обрії: деякі з них є пірамідами інших міст.
+        З вершини Ла-Данти видно лісисті горби на обрії: деякі з них — піраміди інших міст.
     access:
       asOf: '2025-06'
       note:
@@ -200,8 +200,7 @@ places:
       en: >-
         The masks on view are fibreglass replicas, fitted over the originals in about 2011 to protect them.
       uk: >-
-        Маски, які бачить відвідувач, є склопластиковими копіями: близько 2011 року ними закрили оригінали, щоб уберегти
-        їх.
+        Відвідувач бачить склопластикові копії масок: близько 2011 року ними закрили оригінали, щоб уберегти їх.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Lamanai”'
@@ -264,15 +263,15 @@ places:
         Tikal counted at least 33 rulers over some eight centuries. In January 378 a commander linked to Teotihuacan, a
         thousand kilometres away in central Mexico, arrived here; the king died the same day, and a new line made the
         city dominant. Defeat in 562 by the Snake dynasty and its allies was followed by 130 years without a dated
-        monument. Then, in 695, Jasaw Chan K’awiil beat the Snake king in battle. The steep temples that stand above the
-        forest are the long celebration of that recovery, and he lies buried in jade beneath Temple I.
+        monument. Then, in 695, Jasaw Chan K’awiil beat the Snake king in battle. He and his heirs raised most of the
+        steep temples that stand above the forest, and he was buried in jade beneath Temple I.
       uk: >-
         За вісім століть у Тікалі змінилося щонайменше 33 правителі. У січні 378 року сюди прибув воєначальник,
-        пов’язаний із Теотіуаканом, що за тисячу кілометрів у Центральній Мексиці; того самого дня цар помер, а нова
-        династія зробила місто наймогутнішим у краї. Після поразки 562 року від Зміїної династії та її союзників тут 130
-        років не ставили датованих пам’ятників. Аж 695 року Хасав-Чан-Кавіль розбив Зміїного царя в бою. Стрімкі храми
-        над лісом є довгим святкуванням цього відродження, а сам переможець, убраний у жадеїт, був похований під Храмом
-        I.
+        пов’язаний із Теотіуаканом, містом у Центральній Мексиці за тисячу кілометрів звідси; того самого дня цар помер,
+        а нова династія зробила місто наймогутнішим у краї. Після поразки 562 року від Зміїної династії та її союзників
+        тут 130 років не ставили датованих пам’ятників. Аж 695 року Хасав-Чан-Кавіль розбив Зміїного царя в бою. Він і
+        його нащадки звели більшість стрімких храмів, що височіють над лісом, а самого переможця поховали в жадеїтових
+        оздобах під Храмом I.
     lookFor:
       en: >-
         Climb the wooden stairs up Temple IV to see the roof combs of Temples I, II and III above the canopy.
@@ -366,20 +365,27 @@ places:
         before they knew where its owners lived. The Snake kings seem to have moved here from Dzibanche by about 635.
         During the fifty-year reign of Yuknoom the Great they came nearer than any Maya dynasty to an empire, presiding
         at accessions, sending out daughters as brides and backing a renegade prince of Tikal against his own kin. They
-        annexed nothing, however, and after the defeat of 695 the network unravelled. Calakmul has some 117 stelae, most
-        too eroded to read.
+        left their vassals on their thrones, however, and after the defeat of 695 the network unravelled. Calakmul has
+        some 117 stelae, most too eroded to read.
       uk: >-
         Епіграфісти раз у раз натрапляли в написах інших міст на зміїну голову, знак сюзерена, ще не знаючи, де жили її
         власники. Схоже, Зміїні царі перебралися сюди з Цібанче близько 635 року. За п’ятдесят років правління Юкнома
         Великого вони підійшли до імперії ближче, ніж будь-яка династія мая: садовили на трон васалів, видавали за них
-        доньок, підтримували бунтівного тікальського царевича проти його ж родини. Проте чужих земель вони не
-        приєднували, і після поразки 695 року мережа союзів розпалася. У Калакмулі близько 117 стел, здебільшого надто
-        вивітрених, щоб їх прочитати.
+        доньок, підтримували бунтівного тікальського царевича проти його ж родини. Проте залежними землями й далі
+        правили місцеві царі, і після поразки 695 року мережа союзів розпалася. У Калакмулі близько 117 стел,
+        здебільшого надто вивітрених, щоб їх прочитати.
     lookFor:
       en: >-
         The true summit of Structure II is hidden from the plaza and appears only as you move away or climb.
       uk: >-
         Справжньої вершини Споруди II з площі не видно: вона відкривається, лише коли відійти далі або піднятися.
+    access:
+      asOf: '2025-06'
+      note:
+        en: >-
+          The ruins lie 60 kilometres down a narrow forest road, more than an hour’s drive each way; set out early.
+        uk: >-
+          До руїн веде вузька лісова дорога завдовжки 60 кілометрів, понад годину їзди в один бік; вирушайте зранку.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ancient Maya City and Protected Tropical Forests of Calakmul, Campeche”'
@@ -465,8 +471,8 @@ places:
         Із закруту річки Усумасінти царі Яшчилана стежили за рухом човнів, а свою історію різьбили на споді дверних
         перемичок. Незвично багато місця в ній належить жінкам. Кабаль-Шоок, головна дружина Щита-Ягуара, мала власний
         храм, де її зобразили в мить, коли вона протягує крізь язик шнур із колючками, щоб викликати видіння. Однак трон
-        після непоясненої десятирічної перерви дістався синові молодшої дружини, Птахові-Ягуару IV, який заповнив місто
-        доказами своїх прав. У 1960-х роках Тетяна Проскурякова відтворила за цими рельєфами життєписи справжніх
+        після непоясненої десятирічної перерви дістався синові другорядної дружини, Птахові-Ягуару IV, який заповнив
+        місто доказами своїх прав. У 1960-х роках Тетяна Проскурякова відтворила за цими рельєфами життєписи справжніх
         правителів.
     lookFor:
       en: >-
@@ -506,7 +512,7 @@ places:
       uk: >-
         Написи ніколи не згадують рільників, які годували царські двори. Одного вечора десь на початку VII століття за
         кількасот метрів від цього села розверзлося вулканічне жерло й засипало його приблизно п’ятьма метрами попелу.
-        Люди, схоже, встигли втекти, покинувши немитий посуд, ще згорнуті мати для спання й обсидіанові ножі,
+        Люди, схоже, встигли втекти, покинувши немитий посуд, ще не розстелені рогожі для спання й обсидіанові ножі,
         застромлені в стріху. У 1976 році на першу хату натрапив бульдозер. Відтоді Пейсон Шітс із колегами знайшли
         кухні, комори, громадський дім і навіть городину, від якої лишилися порожнини в попелі: кукурудзу, какао, перець
         і рядки маніоку.
@@ -548,10 +554,10 @@ places:
       uk: >-
         Цією долиною на південно-східному краю світу мая правили шістнадцять царів, і кожен будував поверх храмів
         попередників, а м’який вулканічний камінь давав скульпторам змогу різьбити майже об’ємні постаті. Тринадцятий,
-        Вашаклахун-Убах-Кавіль, заставив площу власними портретами в подобі різних богів. Один із наступників завершив
+        Вашаклахун-Убах-Кавіль, заповнив площу власними портретами в подобі різних богів. Один із наступників завершив
         сходи приблизно з двох тисяч ієрогліфів, найдовший напис мая. Тим часом забудова поглинала найкращі поля, а
-        вельможі почали замовляти собі трони, схожі на царські. В останнього пам’ятника, розпочатого 822 року для
-        претендента на сімнадцяте царювання, закінчили тільки один бік.
+        вельможі почали замовляти собі трони, схожі на царські. Останній пам’ятник почали різьбити 822 року для того,
+        хто мав стати сімнадцятим царем, але закінчили тільки один бік.
     lookFor:
       en: >-
         Around Altar Q sit all sixteen kings, with the founder handing the emblem of office to the last.
@@ -563,7 +569,7 @@ places:
         and several stelae outdoors are replicas; the originals are in the museums.
       uk: >-
         Обвалені Ієрогліфічні сходи склали наново в 1930–1940-х роках, переплутавши більшість блоків. Вівтар Q і кілька
-        стел просто неба є копіями, оригінали зберігають у музеях.
+        стел просто неба замінено копіями, оригінали зберігають у музеях.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Maya Site of Copan”'
@@ -597,9 +603,9 @@ places:
       uk: >-
         Три століття це містечко на річці Мотагуа, якою жадеїт везли до узбережжя, корилося Копану. У 738 році його
         правитель Как-Тілів-Чан-Йопаат схопив сюзерена, який сам посадив його на трон, тринадцятого копанського царя, і
-        відтяв йому голову. Один напис натякає, що за два роки до того він мав зносини з Калакмулем. Прибравши до рук
-        річкову торгівлю, він заклав площу, більшу за копанську, і що п’ять років ставив пам’ятник, дедалі більший.
-        Стела E, встановлена 771 року, має понад десять метрів завдовжки: вищої мая не ставили.
+        відтяв йому голову. Один напис натякає, що за два роки до того він налагодив зв’язки з Калакмулем. Прибравши до
+        рук річкову торгівлю, він заклав площу, більшу за копанську, і кожні п’ять років ставив новий пам’ятник, щоразу
+        більший. Стела E, встановлена 771 року, має понад десять метрів завдовжки: вищої мая не ставили.
     lookFor:
       en: >-
         Walk right round Zoomorph P, a boulder carved all over as a monster with a later king seated in its jaws.
@@ -769,18 +775,19 @@ places:
     lng: -88.56861
     role:
       en: >-
-        The city that came out on top had natural wells and a new kind of politics. After about 900 its monuments stop
-        recording kings’ lives and show ranks of warriors under the sign of the Feathered Serpent, K’uk’ulkan, a god
-        whom foreigners could share. From a port on the north coast it traded salt for Mexican obsidian, turquoise from
-        the far north and gold from Panama. Its ballcourt is the largest in Mesoamerica. Pilgrims threw jade, metal and
-        human victims into the Sacred Cenote, and were still coming in the sixteenth century, long after the city’s
-        fall.
+        The city that came to dominate the north had natural wells and a new kind of politics. After about 900 its
+        monuments stop recording kings’ lives and show ranks of warriors under the sign of the Feathered Serpent,
+        K’uk’ulkan, a god whom foreigners could share. From a port on the north coast it traded salt for Mexican
+        obsidian, turquoise from the far north and gold from Panama. Its ballcourt is the largest in Mesoamerica.
+        Pilgrims threw jade, metal and human victims into the Sacred Cenote, and were still coming in the sixteenth
+        century, long after the city’s fall.
       uk: >-
-        Гору взяло місто, яке мало природні колодязі й нову політику. Приблизно після 900 року його пам’ятники вже не
-        оповідають про життя царів, а показують лави воїнів під знаком Пернатого Змія, Кукулькана, бога, зрозумілого й
-        чужинцям. Через порт на північному узбережжі воно міняло сіль на мексиканський обсидіан, бірюзу з далекої
-        півночі й золото з Панами. Його майданчик для гри в м’яч найбільший у Мезоамериці. Прочани кидали у Священний
-        сенот жадеїт, метал і людські жертви та приходили сюди ще в XVI столітті, коли місто давно занепало.
+        На півночі гору взяло місто, яке мало природні колодязі й нову політику. Приблизно після 900 року його
+        пам’ятники вже не оповідають про життя царів, а показують лави воїнів під знаком Пернатого Змія, Кукулькана,
+        бога, зрозумілого й чужинцям. Через порт на північному узбережжі воно міняло сіль на мексиканський обсидіан,
+        бірюзу з далекої півночі й золото з Панами. Його майданчик для гри в м’яч найбільший у Мезоамериці. Прочани
+        кидали у Священний сенот жадеїт, метал і людські жертви та приходили сюди ще в XVI столітті, коли місто давно
+        занепало.
     lookFor:
       en: >-
         On the benches of the Great Ballcourt, find the kneeling, beheaded player whose blood turns into snakes.
@@ -840,7 +847,7 @@ places:
         посередині стояла менша й грубіша копія піраміди Чичен-Іци. Тут археологія сходиться з живою пам’яттю. Нащадки
         обох сторін розповіли ченцеві Дієго де Ланді, як у 1440-х роках рід Шіу очолив повстання й перебив у місті всіх
         Кокомів. Спалені зали та братські могили підтверджують, що кровопролиття було. Півострів розпався на понад
-        десяток ворожих держав.
+        десяток держав, що ворогували між собою.
     lookFor:
       en: >-
         Beside the main pyramid, stucco figures have niches in place of heads, which probably held real skulls.
@@ -878,12 +885,12 @@ places:
         town, perhaps this one, that its chaplain compared to Seville. Within decades, epidemics and conquest had ended
         the trade.
       uk: >-
-        В останні століття перед іспанцями багатство рухалося морем. Великі довбані човни возили сіль, бавовну, мед і
-        обсидіан довкола півострова аж до Гондурасу, а Тулум, захищений із трьох боків муром, а з четвертого урвищем,
-        був одним із їхніх портів. Його храми невеликі й складені грубо, зате були яскраво розписані в стилі, спільному
-        з далекими краями Мексики. У 1518 році вздовж цього берега пропливла експедиція Хуана де Гріхальви й побачила
-        місто, можливо саме це, яке її капелан порівняв із Севільєю. За кілька десятиліть пошесті й завоювання поклали
-        торгівлі край.
+        В останні століття перед приходом іспанців мая багатіли з морської торгівлі. Великі довбані човни возили сіль,
+        бавовну, мед і обсидіан довкола півострова аж до Гондурасу, а Тулум, захищений із трьох боків муром, а з
+        четвертого урвищем, був одним із їхніх портів. Його храми невеликі й складені грубо, зате були яскраво розписані
+        в стилі, спільному з далекими краями Мексики. У 1518 році вздовж цього берега пропливла експедиція Хуана де
+        Гріхальви й побачила місто, можливо саме це, яке її капелан порівняв із Севільєю. За кілька десятиліть пошесті й
+        завоювання поклали торгівлі край.
     lookFor:
       en: >-
         Just north of the Castillo, look down on the sandy cove where the canoes were probably beached.
@@ -915,15 +922,15 @@ places:
         separately, usually with the help of its neighbours. Zaculeu, capital of the Mam, stood on a highland plateau
         with ravines on three sides. In 1525 Gonzalo de Alvarado arrived with about 120 Spaniards and some two thousand
         Mexican and K’iche’ allies. The ruler, Kayb’il B’alam, withdrew behind his defences, a relieving army was cut
-        down by cavalry, and the siege lasted until the defenders were starving. Mam is still spoken by about half a
-        million people, who hold ceremonies in the plaza.
+        down by cavalry, and the siege lasted until the defenders were starving. Mam is spoken today by about half a
+        million people, and ceremonies are still held in the plaza.
       uk: >-
         У мая не було імператора, полон якого вирішив би все, тож іспанцям доводилося здобувати кожне царство окремо,
         зазвичай із допомогою його сусідів. Сакулеу, столиця народу мам, стояло на гірському плато, з трьох боків
         оточеному ярами. У 1525 році сюди прийшов Гонсало де Альварадо приблизно зі 120 іспанцями та двома тисячами
         союзників із Мексики й народу кіче. Правитель Кайбіль-Балам замкнувся за укріпленнями, військо, що йшло на
         допомогу, порубала кіннота, і облога тривала, доки оборонці не почали вмирати з голоду. Мовою мам досі говорить
-        близько пів мільйона людей, і на тутешній площі вони справляють обряди.
+        близько пів мільйона людей, а на тутешній площі й тепер справляють обряди.
     lookFor:
       en: >-
         Compare the smooth, pale temples with the grassy mounds beside them, which show how the site looked before
@@ -933,9 +940,10 @@ places:
     reconstruction:
       en: >-
         In the late 1940s a project paid for by the United Fruit Company rebuilt the main structures and coated them in
-        cement render.
+        thick white plaster.
       uk: >-
-        Наприкінці 1940-х років коштом компанії «Юнайтед фрут» головні споруди відбудували й укрили цементним тиньком.
+        Наприкінці 1940-х років коштом компанії «Юнайтед фрут» головні споруди відбудували й укрили товстим шаром білого
+        тиньку.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Zaculeu”'
@@ -953,16 +961,18 @@ places:
     role:
       en: >-
         Hernán Cortés passed through in 1525 and left a lame horse. For another 172 years the Itza, who claimed descent
-        from Chichén Itzá, ruled from this island in Lake Petén Itzá, taking in refugees from the colony, turning away
-        missionaries and still reading hieroglyphic books. At last Martín de Ursúa cut a road from Yucatán and built an
-        oared gunboat on the shore. He stormed the island on the morning of 13 March 1697, and his men spent the rest of
-        the day smashing images. The last independent Maya capital lay only a day or two’s walk from the ruins of Tikal.
+        from Chichén Itzá, ruled from this island in Lake Petén Itzá, the Spaniards’ Tayasal, taking in refugees from
+        the colony, turning away missionaries and still reading hieroglyphic books. At last Martín de Ursúa cut a road
+        from Yucatán and built an oared gunboat on the shore. He stormed the island on the morning of 13 March 1697, and
+        his men spent the rest of the day smashing images. The last independent Maya capital lay only a day or two’s
+        walk from the ruins of Tikal.
       uk: >-
         У 1525 році тут пройшов Ернан Кортес і лишив кульгавого коня. Ще 172 роки іца, які виводили свій рід із
-        Чичен-Іци, правили з цього острова на озері Петен-Іца: приймали втікачів із колонії, відсилали місіонерів і далі
-        читали ієрогліфічні книги. Зрештою Мартін де Урсуа проклав дорогу з Юкатану й збудував на березі веслове судно з
-        гарматами. Уранці 13 березня 1697 року він узяв острів штурмом, а решту дня його вояки трощили зображення богів.
-        Від останньої незалежної столиці мая до руїн Тікаля було лише день-два ходи.
+        Чичен-Іци, правили з цього острова на озері Петен-Іца, який іспанці звали Таясалем: приймали втікачів із
+        колонії, відсилали місіонерів і далі читали ієрогліфічні книги. Зрештою Мартін де Урсуа проклав дорогу з Юкатану
+        й збудував на березі веслове судно з гарматами. Уранці 13 березня 1697 року він узяв острів штурмом, а решту дня
+        його вояки трощили зображення богів. Від останньої незалежної столиці мая до руїн Тікаля було лише день-два
+        ходи.
     lookFor:
       en: >-
         Nothing of the Itza town stands, but the lanes of Flores climb to a square and church on the height where its
