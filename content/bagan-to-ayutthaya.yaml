@@ -33,7 +33,7 @@ chapters:
         Перша бірманська імперія перетворює свій рис на храми. Понад дві тисячі їх досі стоять в одному закруті Іраваді.
     places: [manuha-temple, ananda-temple, dhammayangyi-temple, mingalazedi-pagoda]
   - id: sukhothai
-    title: { en: Sukhothai and the faith from Lanka, uk: Сукхотхай і віра з Ланки }
+    title: { en: Sukhothai and the faith from Lanka, uk: Сукхотай і віра з Ланки }
     summary:
       en: >-
         Monks ordained in the Sri Lankan tradition travel north from the peninsula. They find eager patrons in Tai
@@ -132,6 +132,13 @@ places:
         uk: >-
           Цю історію записали через кілька століть. Майкл Аун-Твін доводив, що завоювання Татхоуна є легендою, тоді як
           інші історики обстоюють ранній монський вплив на Баган.
+    reconstruction:
+      en: >-
+        The central roof fell in the earthquake of 1975 and badly damaged the largest seated Buddha. Both have since
+        been rebuilt.
+      uk: >-
+        Під час землетрусу 1975 року центральний дах обвалився й сильно пошкодив найбільшу статую сидячого Будди. І дах,
+        і статую згодом відбудували.
     access:
       asOf: '2025-06'
       note:
@@ -152,7 +159,7 @@ places:
   - id: ananda-temple
     title: { en: Ananda Temple, uk: Храм Ананди }
     locality: { en: Bagan, uk: Баган }
-    date: { en: c. 1105, uk: бл. 1105 }
+    date: { en: c. 1090–1105, uk: бл. 1090–1105 }
     country: MM
     kind: tower-temple
     backdrop: desert
@@ -176,6 +183,13 @@ places:
       en: Walk towards the southern Buddha, whose face seems to smile from a distance and grow grave as you come close.
       uk: >-
         Підійдіть до південного Будди: здалеку він наче всміхається, а зблизька його обличчя суворішає.
+    reconstruction:
+      en: >-
+        The eastern and western Buddhas are later replacements. The temple was extensively restored after the earthquake
+        of 1975, and its spires were gilded in 1990.
+      uk: >-
+        Східну й західну статуї Будди створено пізніше замість утрачених. Після землетрусу 1975 року храм ґрунтовно
+        відновили, а 1990-го позолотили його шпилі.
     access:
       asOf: '2025-06'
       note:
@@ -211,9 +225,9 @@ places:
         finished. Whatever the truth of these tales, the bricklaying is the best in Bagan, with true pointed vaults of a
         kind that Angkor’s builders never used.
       uk: >-
-        Якщо будівництво дає заслугу, то чи можна ним переважити злочин? За хроніками, Нарату задушив батька й отруїв
-        брата заради трону, а тоді заклав наймасивніший храм на рівнині. Він нібито карав кожного муляра, в якого між
-        цеглинами проходила голка. За кілька років короля вбили, за однією з версій, переодягнені жерцями посланці з
+        Якщо будівництво дає духовну заслугу, то чи можна ним переважити злочин? За хроніками, Нарату задушив батька й
+        отруїв брата заради трону, а тоді заклав наймасивніший храм на рівнині. Він нібито карав кожного муляра, в якого
+        між цеглинами проходила голка. За кілька років короля вбили, за однією з версій, переодягнені жерцями посланці з
         Індії, і роботи, схоже, так і не завершили. Хай скільки правди в цих оповідях, мурування тут найкраще в Багані,
         зі справжніми стрілчастими склепіннями, яких будівничі Ангкора не застосовували.
     lookFor:
@@ -248,7 +262,7 @@ places:
   - id: mingalazedi-pagoda
     title: { en: Mingalazedi Pagoda, uk: Пагода Мінгалазеді }
     locality: { en: Bagan, uk: Баган }
-    date: { en: c. 1274, uk: бл. 1274 }
+    date: { en: c. 1274–1284, uk: бл. 1274–1284 }
     country: MM
     kind: stupa
     backdrop: desert
@@ -265,9 +279,10 @@ places:
       uk: >-
         Пророцтво віщувало, що із завершенням цієї пагоди королівство розсиплеться на порох, і король Наратіхапате
         начебто на кілька років спинив роботи, доки його не присоромив чернець. Вона стала останньою великою ступою
-        Багана. 1277 року монголи розбили його військо, а згодом він покинув столицю й увійшов в історію як «король, що
-        втік від китайців». 1287 року його отруїв один із синів. Державу могла знесилити й сама побожність: за одним
-        впливовим тлумаченням написів, два століття пожертв вивели з-під оподаткування значну частину найкращих земель.
+        Багана. 1277 року монголи розбили бірманське військо, а згодом король покинув столицю й увійшов в історію як
+        «король, що втік від китайців». 1287 року його отруїв один із синів. Державу могла знесилити й сама побожність:
+        за одним впливовим тлумаченням написів, два століття пожертв вивели з-під оподаткування значну частину найкращих
+        земель.
     lookFor:
       en: >-
         Glazed plaques of the Buddha’s former lives line the three terraces, with empty sockets where others have been
@@ -275,6 +290,15 @@ places:
       uk: >-
         Уздовж трьох терас тягнуться полив’яні плитки зі сценами минулих життів Будди; на місці виламаних лишилися
         порожні гнізда.
+    uncertainty:
+      level: uncertain
+      note:
+        en: >-
+          The pagoda is variously dated to 1274, 1277 and 1284. The tale of the prophecy comes from chronicles written
+          long after the kingdom’s fall.
+        uk: >-
+          Пагоду датують по-різному: 1274, 1277 або 1284 роком. Оповідь про пророцтво походить із хронік, написаних
+          значно пізніше за падіння королівства.
     access:
       asOf: '2025-06'
       note:
@@ -307,11 +331,11 @@ places:
         beginning to end, came from here.
       uk: >-
         Поки Баган занепадав, цей порт на Малайському півострові підтримував тісні зв’язки зі Шрі-Ланкою, яку буддисти
-        тхеравади вважали берегинею чистого вчення. Тутешній король Чандрабхану навіть двічі вторгався на острів, уперше
-        1247 року. Велика біла ступа, де, як вірять, зберігається зуб Будди, повторює сингальську форму дзвона, а
-        ченців, які жили при ній, цінували за сингальську вченість. Напис із Сукхотхаю, що лежить за тисячу кілометрів
-        на північ, із гордістю повідомляє: тамтешній головний чернець, який вивчив канон від початку до кінця, прибув
-        саме звідси.
+        тхеравади вважали хранителькою чистого вчення. Тутешній король Чандрабхану навіть двічі вторгався на острів,
+        уперше 1247 року. Велика біла ступа, де, як вірять, зберігається зуб Будди, повторює сингальську форму дзвона, а
+        ченців, які жили при ній, цінували за сингальську вченість. Напис із Сукхотаю, що лежить за тисячу кілометрів на
+        північ, із гордістю повідомляє: тамтешній головний чернець, який вивчив канон від початку до кінця, прибув саме
+        звідси.
     lookFor:
       en: >-
         In the gallery around the foot of the stupa, elephants push their heads out of the base as if carrying it, a Sri
@@ -330,7 +354,7 @@ places:
           споруду, вигляд якої невідомий.
     sources:
       - kind: secondary
-        citation: 'UNESCO World Heritage Centre, World Heritage List no. 1761'
+        citation: 'UNESCO World Heritage Centre, “Wat Phra Mahathat Woramahawihan, Nakhon Si Thammarat”'
         url: https://whc.unesco.org/en/list/1761
       - kind: secondary
         citation: 'Wikipedia contributors, “Wat Phra Mahathat”'
@@ -343,8 +367,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:%E0%B8%A7%E0%B8%B1%E0%B8%94%E0%B8%9E%E0%B8%A3%E0%B8%B0%E0%B8%A1%E0%B8%AB%E0%B8%B2%E0%B8%98%E0%B8%B2%E0%B8%95%E0%B8%B8%E0%B8%A7%E0%B8%A3%E0%B8%A1%E0%B8%AB%E0%B8%B2%E0%B8%A7%E0%B8%B4%E0%B8%AB%E0%B8%B2%E0%B8%A3.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/%E0%B8%A7%E0%B8%B1%E0%B8%94%E0%B8%9E%E0%B8%A3%E0%B8%B0%E0%B8%A1%E0%B8%AB%E0%B8%B2%E0%B8%98%E0%B8%B2%E0%B8%95%E0%B8%B8%E0%B8%A7%E0%B8%A3%E0%B8%A1%E0%B8%AB%E0%B8%B2%E0%B8%A7%E0%B8%B4%E0%B8%AB%E0%B8%B2%E0%B8%A3.jpg?width=1280
   - id: wat-mahathat-sukhothai
-    title: { en: Wat Mahathat, uk: Ват-Махатхат }
-    locality: { en: Sukhothai, uk: Сукхотхай }
+    title: { en: Wat Mahathat of Sukhothai, uk: Ват-Махатхат у Сукхотаї }
     date: { en: 13th–14th centuries, uk: XIII–XIV ст. }
     country: TH
     kind: stupa
@@ -360,11 +383,11 @@ places:
         central spire, ending in a lotus bud, was Sukhothai’s own invention, and its copies in other towns show how far
         the kingdom’s influence ran.
       uk: >-
-        Близько 1240 року двоє тайських вождів вигнали із Сукхотхаю кхмерського воєначальника й заснували власне
+        Близько 1240 року двоє тайських вождів вигнали із Сукхотаю кхмерського воєначальника й заснували власне
         королівство. У його центрі, де кхмерське місто мало б храм-гору, постав монастир для реліквії Будди: «махатхат»
         означає «велика реліквія». Його оновили в 1340-х роках, коли, як вважають, чернець князівського роду Сі Саттха
         привіз зі Шрі-Ланки нові святині. Довкола виросло майже двісті менших ступ. Стрункий центральний шпиль із
-        пуп’янком лотоса на вершині був власним винаходом Сукхотхаю, і його повторення в інших містах показують, як
+        пуп’янком лотоса на вершині був власним винаходом Сукхотаю, і його повторення в інших містах показують, як
         далеко сягав вплив королівства.
     lookFor:
       en: A stucco procession of monks, palms pressed together, walks around the base of the central stupa.
@@ -389,7 +412,7 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Wat_Mahathat%2C_Sukhothai_%28I%29.jpg?width=1280
   - id: wat-si-chum-sukhothai
     title: { en: Wat Si Chum, uk: Ват-Сі-Чум }
-    locality: { en: Sukhothai, uk: Сукхотхай }
+    locality: { en: Sukhothai, uk: Сукхотай }
     date: { en: 14th century, uk: XIV ст. }
     country: TH
     kind: buddha
@@ -405,7 +428,7 @@ places:
         former lives, captioned in early Thai. They are among the oldest Thai drawings, and were placed where almost no
         one could see them.
       uk: >-
-        Великою державою Сукхотхай був заледве одне покоління, і пізніші його королі уславилися побожністю. Один із них,
+        Великою державою Сукхотай був заледве одне покоління, і пізніші його королі уславилися побожністю. Один із них,
         Літхай, якийсь час був ченцем; йому приписують трактат про небеса й пекла. До тієї книжної доби належить це
         святилище. Сидячий Будда близько 15 метрів заввишки заповнює цегляний куб без даху, і спершу його видно лише
         крізь високу щілину у фасаді. У товщі стіни йдуть вузькі сходи, на плитах стелі яких вигравіювано оповіді про
@@ -463,7 +486,7 @@ places:
         in the 1280s, he had relics dug up, honoured them for a month and six days, and reburied them in the middle of
         this city under a stupa that took six years to build. This has long been taken to be that monument.
       uk: >-
-        Сі-Сатчаналай був містом-близнюком Сукхотхаю: ним часто правив спадкоємець трону, а збагачували його гончарні
+        Сі-Сатчаналай був містом-близнюком Сукхотаю: ним часто правив спадкоємець трону, а збагачували його гончарні
         печі, посуд із яких доходив до Індонезії та Японії. У центрі міста ланкійський зразок відтворено повністю:
         дзвоноподібну ступу тримають на спинах тридцять дев’ять слонів. Напис, приписуваний королю Рамкхамхенгу,
         розповідає, як у 1280-х роках він звелів викопати реліквії, ушановував їх місяць і шість днів, а тоді знову
@@ -509,7 +532,7 @@ places:
         and in 1296 he moved a few kilometres north to found Chiang Mai. Silt later buried most of the town, which
         archaeologists began to uncover in the 1980s.
       uk: >-
-        Манграй, тайський володар із далекої півночі, заснував королівство Ланна, захопивши давнє монське місто
+        Менграй, тайський володар із далекої півночі, заснував королівство Ланна, захопивши давнє монське місто
         Харіпунчай, нинішній Лампхун. Переможені на століття випереджали його в буддійській ученості, і він заходився їх
         наслідувати. У своєму новому місті Віанг-Кум-Кам він звів цю квадратну п’ятиярусну ступу з шістдесятьма статуями
         Будди в нішах, майже копію ступи з монської столиці. Місце над річкою Пінг раз у раз затоплювало, тож 1296 року
@@ -525,7 +548,7 @@ places:
         A Mon merchant from Burma had the stupa renovated in 1908 by Burmese craftsmen. The stucco ornament and the
         present look of the Buddhas are theirs.
       uk: >-
-        1908 року купець-мон із Бірми оновив ступу, найнявши бірманських майстрів. Ліплений декор і нинішній вигляд
+        1908 року монський купець із Бірми оновив ступу, найнявши бірманських майстрів. Ліплений декор і нинішній вигляд
         статуй — їхня робота.
     sources:
       - kind: secondary
@@ -546,15 +569,16 @@ places:
         In about 1369 King Kuena of Lanna invited a monk named Sumana to bring the Sri Lankan ordination north from
         Sukhothai. Sumana brought a relic too, and the chronicles say that it miraculously divided in two. One part was
         enshrined in the king’s flower garden. The other was put on the back of a white elephant, which was allowed to
-        wander and climbed this mountain, trumpeted three times and died. The stupa on the spot placed the Buddha on a
-        peak that already belonged to the valley’s guardian spirits. Pilgrims toiled up on foot until volunteers led by
-        the monk Khruba Siwichai finished a road in 1935.
+        wander and climbed this mountain, trumpeted three times and died. The stupa on the spot placed the Buddha on
+        heights that already belonged to the valley’s guardian spirits. Pilgrims toiled up on foot until volunteers led
+        by the monk Khruba Siwichai finished a road in 1935.
       uk: >-
-        Близько 1369 року король Ланни Куена запросив ченця Суману принести із Сукхотхаю на північ ланкійську традицію
-        висвячення. Сумана привіз і реліквію, яка, за хроніками, дивом розділилася надвоє. Одну частину вмістили в
-        королівському квітнику. Другу поклали на спину білому слонові й відпустили його; він зійшов на цю гору, тричі
-        просурмив і помер. Ступа на тому місці оселила Будду на вершині, що вже належала духам-охоронцям долини. Прочани
-        підіймалися сюди пішки, доки 1935 року добровольці на чолі з ченцем Кхруба Сівічаєм не проклали дорогу.
+        Близько 1369 року король Ланни Куена запросив із Сукхотаю ченця Суману, щоб той запровадив на півночі ланкійську
+        традицію висвячення. Сумана привіз і реліквію, яка, за хроніками, дивом розділилася надвоє. Одну частину поклали
+        у святилище в королівському саду. Другу прилаштували на спину білому слонові й відпустили його; він зійшов на цю
+        гору, тричі просурмив і помер. На тому місці звели ступу, і Будда оселився на горі, що вже належала
+        духам-охоронцям долини. Прочани підіймалися сюди пішки, доки 1935 року добровольці на чолі з ченцем Кхруба
+        Сівічаєм не проклали дорогу.
     lookFor:
       en: Four gilded filigree parasols, emblems of royalty, stand at the corners of the railing around the stupa.
       uk: На кутах огорожі довкола ступи стоять чотири ажурні позолочені парасолі, знаки королівської гідності.
@@ -625,17 +649,17 @@ places:
     lng: 102.13697
     role:
       en: >-
-        From this hill you can see the whole of the first Lao capital, on a tongue of land between the Mekong and the
-        Nam Khan. In 1353 Fa Ngum, an exiled prince raised at Angkor, fought his way home and founded Lan Xang, the
-        kingdom of a Million Elephants. Tradition says that the Khmer court then sent him monks and a golden Buddha, the
-        Phra Bang, from which the town later took its name. Older powers were never evicted. The hill was the home of a
+        From this hill you can see the first Lao capital, on a tongue of land between the Mekong and the Nam Khan. In
+        1353 Fa Ngum, an exiled prince raised at Angkor, fought his way home and founded Lan Xang, the kingdom of a
+        Million Elephants. Tradition says that the Khmer court then sent him monks and a golden Buddha, the Phra Bang,
+        from which the town later took its name. Older cults outlasted even a royal ban. The hill was the home of a
         naga, one of the serpents who guarded the kingdom, and Buddhism simply made it the local Mount Meru as well.
       uk: >-
-        З цього пагорба видно всю першу лаоську столицю на мисі між Меконгом і річкою Намкхан. 1353 року Фа Нгум,
+        З цього пагорба видно першу лаоську столицю на мисі між Меконгом і річкою Намкхан. 1353 року Фа Нгум,
         принц-вигнанець, вихований в Ангкорі, зі зброєю повернувся додому й заснував Лансанг, королівство Мільйона
         слонів. За переказом, кхмерський двір надіслав йому ченців і золоту статую Будди Пхабанг, від якої місто згодом
-        дістало назву. Давніших сил звідси ніхто не виганяв. У пагорбі мешкав наг, один зі зміїв-охоронців королівства,
-        а буддизм лише зробив його оселю ще й місцевою горою Меру.
+        дістало назву. Давніші культи пережили навіть королівську заборону. У пагорбі мешкав наг, один зі
+        зміїв-охоронців королівства, а буддизм лише зробив його оселю ще й місцевою горою Меру.
     lookFor:
       en: At the foot of the stair opposite the former royal palace, little Wat Pa Huak keeps its 19th-century murals.
       uk: >-
@@ -719,11 +743,12 @@ places:
       uk: Головний шпиль оточують тридцять малих ступ, за числом досконалостей, що ведуть до стану будди.
     reconstruction:
       en: >-
-        Treasure-seeking raiders wrecked the stupa in the 1870s. A French rebuilding of 1900 was replaced in the 1930s
-        by the present one, based on Louis Delaporte’s drawings of 1867.
+        The stupa was abandoned after the Siamese sacked Vientiane in 1828, and treasure hunters later wrecked it. A
+        French rebuilding of 1900 was replaced in the 1930s by the present one, based on Louis Delaporte’s drawings of
+        1867.
       uk: >-
-        У 1870-х ступу зруйнували нападники, які шукали скарбів. Французьку відбудову 1900 року в 1930-х замінили
-        нинішньою, за малюнками Луї Делапорта 1867 року.
+        Коли 1828 року сіамці сплюндрували В’єнтьян, ступу покинули, а згодом її зруйнували шукачі скарбів. Французи
+        відбудували її 1900 року, а в 1930-х перебудували за малюнками Луї Делапорта 1867 року.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Pha That Luang”'
@@ -763,8 +788,8 @@ places:
       en: The deep red walls of the main hall are covered inside and out with patterns stencilled in gold.
       uk: Темно-червоні стіни головної зали всередині та ззовні вкрито золотими трафаретними візерунками.
     reconstruction:
-      en: The main hall was restored in 1932 and rebuilt in 1957–58 with a higher roof and new wings.
-      uk: Головну залу реставрували 1932 року, а в 1957–1958 роках перебудували, піднявши дах і додавши бічні крила.
+      en: The main hall owes its present form to 20th-century renovations, chiefly that of 1957.
+      uk: Нинішнього вигляду головна зала набула під час перебудов XX століття, передусім 1957 року.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Town of Luang Prabang”'
@@ -780,8 +805,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Praying_bhikkhus_inside_Wat_Sensoukharam_in_Luang_Prabang_Laos.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Praying_bhikkhus_inside_Wat_Sensoukharam_in_Luang_Prabang_Laos.jpg?width=1280
   - id: wat-mahathat-ayutthaya
-    title: { en: Wat Mahathat, uk: Ват-Махатхат }
-    locality: { en: Ayutthaya, uk: Аюттхая }
+    title: { en: Wat Mahathat of Ayutthaya, uk: Ват-Махатхат в Аюттхаї }
     date: { en: Begun 1374, uk: від 1374 }
     country: TH
     kind: jungle-ruins
@@ -792,15 +816,15 @@ places:
       en: >-
         Ayutthaya, founded by tradition in 1351 where three rivers meet, was a port first, living off trade with China.
         Its kings were Theravada Buddhists who also took over the ceremony and royal language of Angkor, and their relic
-        monastery shows the blend. The chronicles date it to 1374. The relics lay beneath a prang, a tower of Khmer
+        monastery shows the blend. An early chronicle dates it to 1374. The relics lay beneath a prang, a tower of Khmer
         descent, and one of the kingdom’s chief monks lived beside it. The tower fell in the 17th century, was rebuilt
         higher, and fell again in the early 20th. In 1956 excavators found the relic deposit still in place far below,
         in a nest of miniature stupas.
       uk: >-
         Аюттхая, заснована, за традицією, 1351 року біля злиття трьох річок, була насамперед портом і жила з торгівлі з
         Китаєм. Її королі сповідували тхераваду, але перейняли також церемоніал і двірську мову Ангкора, і в їхньому
-        головному монастирі видно це поєднання. Хроніки датують його 1374 роком. Реліквії лежали під прангом, вежею
-        кхмерського походження, а поруч жив один із найвищих ченців королівства. У XVII столітті вежа впала, її
+        головному монастирі видно це поєднання. Одна з ранніх хронік датує його 1374 роком. Реліквії лежали під прангом,
+        вежею кхмерського походження, а поруч жив один із найвищих ченців королівства. У XVII столітті вежа впала, її
         відбудували вищою, а на початку XX вона обвалилася знову. 1956 року археологи знайшли глибоко під нею неторкані
         реліквії у вкладених одна в одну мініатюрних ступах.
     lookFor:
@@ -830,13 +854,13 @@ places:
         This was the kings’ own temple, inside the palace and without resident monks. Trailok, remembered for giving
         every subject a numerical rank, is said to have set the ground aside in 1448. In 1492 his son Ramathibodi II
         built two stupas for the ashes of his father and elder brother, and a third was later added for him. Their bell
-        shape came from Sukhothai, which Ayutthaya had by then absorbed. He also cast a standing Buddha 16 metres high
-        and sheathed it in gold. When a Burmese army took the city in April 1767, the gold was stripped and the temple
-        burned.
+        shape came from Sukhothai, which Ayutthaya had by then absorbed. Ramathibodi also cast a standing Buddha 16
+        metres high and sheathed it in gold. When a Burmese army took the city in April 1767, the gold was stripped and
+        the temple burned.
       uk: >-
         Це був власний храм королів: у межах палацу й без постійних ченців. Землю під нього начебто відвів 1448 року
         Трайлок, відомий тим, що надав кожному підданому числовий ранг. 1492 року його син Раматхібоді II звів дві ступи
-        для праху батька й старшого брата, а третю згодом додали для нього самого. Форму дзвона запозичили із Сукхотхаю,
+        для праху батька й старшого брата, а третю згодом додали для нього самого. Форму дзвона запозичили із Сукхотаю,
         який Аюттхая на той час уже поглинула. Той самий король відлив 16-метрову статую Будди й укрив її золотом. Коли
         у квітні 1767 року місто взяло бірманське військо, золото здерли, а храм спалили.
     lookFor:
@@ -912,18 +936,18 @@ places:
         Phetracha, seized power, executed Phaulkon and forced the French garrisons out.
       uk: >-
         Нарая більше цікавив світ, ніж будівництво монастирів. Значну частину року він проводив у цьому палаці з
-        водогоном і фонтанами, в оточенні перських радників і грецького шукача пригод Костянтина Фаулкона, який став
+        водогоном і фонтанами, в оточенні перських радників і грецького шукача пригод Константина Фаулкона, який став
         його найвпливовішим міністром. Король обмінювався посольствами з Людовиком XIV, а 1685 року спостерігав поблизу
         міста місячне затемнення в телескопи єзуїтів. Французи сподівалися навернути його й надіслали військо. Ченці та
-        знать побачили в цьому загрозу самій вірі. 1688 року, коли Нарай помирав тут, начальник його слонового війська
+        знать побачили в цьому загрозу самій вірі. 1688 року, коли Нарай помирав тут, командувач його бойових слонів
         Пхетрача захопив владу, стратив Фаулкона й змусив французькі залоги піти.
     lookFor:
       en: >-
-        The roofless Dusit Sawan audience hall, once lined with French mirrors, has pointed arches in front and
-        Thai-style openings at the back.
+        In the roofless Dusit Sawan hall, once lined with French mirrors, look past the pointed arches to the high
+        window where the king appeared at audiences.
       uk: >-
-        У тронній залі Дусіт-Саван, нині без даху, а колись оздобленій французькими дзеркалами, спереду стрілчасті арки,
-        а ззаду прорізи в тайському стилі.
+        У залі Дусіт-Саван, нині без даху, а колись оздобленій французькими дзеркалами, знайдіть за стрілчастими арками
+        високе вікно, у якому король з’являвся під час аудієнцій.
     reconstruction:
       en: >-
         King Mongkut reoccupied the abandoned palace in the 1850s, rebuilt the Chanthara Phisan hall and added a
