@@ -88,7 +88,7 @@ bibliography:
     citation: 'K. W. Taylor, A History of the Vietnamese (Cambridge University Press, 2013)'
   kinney-klokke-kieven:
     kind: archaeological
-    citation: 'Kinney, Klokke and Kieven, Worshiping Siva and Buddha'
+    citation: 'Ann R. Kinney et al., Worshiping Siva and Buddha: The Temple Art of East Java (University of Hawai’i Press, 2003)'
   coedes-1968:
     kind: secondary
     citation: 'George Cœdès, The Indianized States of Southeast Asia (University of Hawaii Press, 1968)'
@@ -159,11 +159,12 @@ places:
         settlers took the region in the 17th century they adopted her as Thiên Y A Na, and both peoples still come to
         her spring festival.
       uk: >-
-        Чампа була радше ланцюгом гаваней, ніж єдиною державою, і південна Каутхара мала власну заступницю, Володарку
-        країни. Санскритські написи звуть її Бхагаваті й поєднують із Шивою. Її храм на пагорбі виднівся з моря, що
-        приваблювало ворогів: 774 року його спалили нападники на кораблях, яких часто вважають яванцями, а в X столітті
-        кхмери вивезли золоту статую богині. Щоразу святиню відновлювали. Коли в XVII столітті край зайняли в’єтнамські
-        поселенці, вони прийняли богиню під ім’ям Тхієн І А На, і на її весняне свято досі сходяться обидва народи.
+        Чампа була радше ланцюгом гаваней, ніж єдиною державою, і одна з південних, Каутхара, мала власну заступницю,
+        Володарку країни. Санскритські написи звуть її Бхагаваті й поєднують із Шивою. Її храм на пагорбі було видно з
+        моря, що приваблювало ворогів: 774 року його спалили нападники на кораблях, яких часто вважають яванцями, а в X
+        столітті кхмери вивезли золоту статую богині. Щоразу святиню відновлювали. Коли в XVII столітті край зайняли
+        в’єтнамські поселенці, вони прийняли богиню під ім’ям Тхієн І А На, і на її весняне свято досі сходяться обидва
+        народи.
     lookFor:
       en: Above the door of the main tower, a four-armed deity dances between two musicians.
       uk: Над входом до головної вежі між двома музиками танцює чотирируке божество.
@@ -196,12 +197,12 @@ places:
         southern region, Panduranga, kept Cham rulers until 1832, and Cham priests still open the sanctuary each autumn
         for the Kate festival.
       uk: >-
-        Ці три вежі зазвичай приписують Джаї Сімхаварманові III, який іще принцом у 1280-х допоміг виснажити монгольське
+        Ці три вежі зазвичай приписують Джая Сімхаварманові III, який іще принцом у 1280-х допоміг виснажити монгольське
         військо. Він одружився з яванською принцесою, а 1306 року ще й із в’єтнамською, віддавши за другий шлюб дві
-        північні провінції, зокрема землю, де нині стоїть Хюе. За рік цар помер, а повернути ці краї не вдалося. Тепер
-        храм носить ім’я легендарного правителя, якого пам’ятають за греблі й канали. У цій посушливій південній
-        області, Пандуранзі, чамські володарі трималися до 1832 року, а чамські жерці й досі щоосені відчиняють
-        святилище на свято Кате.
+        північні провінції, зокрема землю, де нині стоїть Хюе. Не минуло й року, як цар помер, а повернути ці краї не
+        вдалося. Тепер храм носить ім’я легендарного правителя, якого пам’ятають за греблі й канали. У цій посушливій
+        південній області, Пандуранзі, чамські володарі трималися до 1832 року, а чамські жерці й досі щоосені
+        відчиняють святилище на свято Кате.
     lookFor:
       en: A six-armed Shiva dances over the entrance, and the linga inside bears a human face, honoured as the king’s.
       uk: Над входом танцює шестирукий Шива, а лінгам усередині має людське обличчя, яке шанують як царське.
@@ -231,9 +232,9 @@ places:
         Віджая була наймогутнішою чамською столицею пізніх століть, і її поразка зовсім не була неминучою. Вона пережила
         кхмерську й монгольську окупації. 1377 року під її стінами загинув в’єтнамський володар, і в ті самі роки
         чамський флот не раз плюндрував Тханглонг, нинішній Ханой. Проте Дайв’єт мав більше селян, більше чиновників, а
-        в наступному столітті ще й вогнепальну зброю. 1471 року Ле Тхань Тонг узяв місто штурмом; за його літописцями,
-        понад 40 тисяч людей загинуло, а 30 тисяч потрапило в полон. Від Чампи лишився уламок на півдні, і узбережжя
-        відкрилося для в’єтнамських поселенців.
+        в наступному столітті ще й вогнепальну зброю. 1471 року Ле Тхань Тонг узяв місто штурмом; за словами його
+        літописців, понад 40 тисяч людей загинуло, а 30 тисяч потрапило в полон. Від Чампи лишився уламок на півдні, і
+        узбережжя відкрилося для в’єтнамських поселенців.
     lookFor:
       en: >-
         Find the Cánh Tiên tower, the one Cham building still standing inside the walls, and the two stone elephants
@@ -275,21 +276,20 @@ places:
         Some of Java’s oldest stone temples stand two thousand metres up, on a cold, marshy plateau among steaming
         craters. Mountains were probably the home of ancestral spirits long before anyone here had heard of Shiva, and
         the name Dieng is usually explained as “place of the gods”. Candi Arjuna is a single small chamber under a
-        tiered roof, close to the shrines of south India. There is no sign of Indian conquest or colonists: local chiefs
-        chose the new religion for themselves. Within about a century, their successors would go from this to Borobudur.
-        The temples’ names, taken from Mahabharata heroes, were given much later.
+        tiered roof, much like the shrines of south India. There is no sign of Indian conquest or colonists: local
+        chiefs chose the new religion for themselves. Within about a century, their successors would go from this to
+        Borobudur. The temples’ names, taken from Mahabharata heroes, were given much later.
       uk: >-
         Одні з найдавніших кам’яних храмів Яви стоять на висоті двох тисяч метрів, на холодному заболоченому плато серед
         кратерів, що парують. Гори, ймовірно, були оселею духів предків задовго до того, як тут почули про Шиву, а назву
-        Дієнг зазвичай тлумачать як «місце богів». Чанді Арджуна — це одна невелика камера під ярусним дахом, подібна до
-        святилищ Південної Індії. Слідів індійського завоювання чи колонізації немає: місцеві вожді самі обрали нову
-        віру. Десь за століття їхні наступники пройдуть шлях від цього храму до Боробудуру. Імена героїв «Махабхарати»
-        храми дістали значно пізніше.
+        Дієнг зазвичай тлумачать як «місце богів». Чанді Арджуна — це одне невелике приміщення під ярусним дахом,
+        подібне до святилищ Південної Індії. Слідів індійського завоювання чи колонізації немає: місцеві вожді самі
+        обрали нову віру. Десь за століття їхні наступники пройдуть шлях від цього храму до Боробудуру. Імена героїв
+        «Махабхарати» храми дістали значно пізніше.
     lookFor:
-      en: >-
-        A spout in the north wall carried away the water poured over the linga, an Indian feature that is rare in Java.
+      en: Low in the north wall, a stone spout carried away the water poured over the linga inside.
       uk: >-
-        Через жолоб у північній стіні витікала вода, якою омивали лінгам: ця індійська риса на Яві трапляється рідко.
+        Унизу північної стіни є кам’яний жолоб: ним витікала вода, якою омивали лінгам усередині.
     uncertainty:
       level: uncertain
       note:
@@ -322,11 +322,11 @@ places:
         emerge onto open round terraces, where the stories stop and seventy-two Buddhas sit half hidden in latticed
         stupas. The great stupa at the centre is sealed.
       uk: >-
-        Шайлендри, «володарі гори», сповідували буддизм махаяни й панували в Центральній Яві менш ніж століття. За цей
+        Шайлендри, «володарі гори», сповідували буддизм махаяни й панували на Центральній Яві менш ніж століття. За цей
         час вони обклали пагорб понад мільйоном блоків вулканічного каменю, створивши пам’ятку без приміщень, яку треба
         читати на ходу. Прочани обходять чотири галереї з приблизно 1300 сюжетними рельєфами про життя Будди та про
         юнака, що шукає мудрості, і краєвиду звідти не видно. А тоді виходять на відкриті круглі тераси, де оповіді
-        вщухають і в ажурних ступах напівсховано сидять сімдесят два будди. Велика ступа в центрі глухо замурована.
+        вщухають і сидять сімдесят два будди, напівсховані в ажурних ступах. Велика ступа в центрі глухо замурована.
     lookFor:
       en: >-
         On the north side of the first gallery, in the lower row, find the outrigger ships of the kind that carried
@@ -391,12 +391,12 @@ places:
         have imagined his last stand here. The remains are unlike any temple: gateways, terraces, bathing pools and
         stone platforms for wooden halls, with a view across the plain to Mount Merapi.
       uk: >-
-        На цьому плато перехід від буддійської влади до індуїстської можна простежити за написами. Напис 792 року згадує
-        заснований за Шайлендрів монастир Абхаягірі, названий на честь славетної обителі на Шрі-Ланці. Написи приблизно
-        856 року з того самого пагорба славлять вельможу, який поставив лінгами Шиви. Десь тоді Шайлендри зникають з
-        Яви, а принц із їхнього роду з’являється як правитель на Суматрі. Дехто з істориків припускав, що саме тут він
-        дав останній бій. Руїни не схожі на храм: брами, тераси, купальні й кам’яні платформи для дерев’яних зал із
-        краєвидом на рівнину та вулкан Мерапі.
+        На цьому плато перехід від буддійської влади до індуїстської можна простежити за написами. Один, 792 року,
+        згадує заснований за Шайлендрів монастир Абхаягірі, названий на честь славетної обителі на Шрі-Ланці. Інші,
+        викарбувані на тому самому пагорбі близько 856 року, славлять вельможу, який поставив лінгами Шиви. Десь тоді
+        Шайлендри зникають з Яви, а принц із їхнього роду з’являється як правитель на Суматрі. Дехто з істориків
+        припускав, що саме тут він дав останній бій. Руїни не схожі на храм: брами, тераси, купальні й кам’яні платформи
+        для дерев’яних зал із краєвидом на рівнину та вулкан Мерапі.
     lookFor:
       en: Walk past the double gateway to the far terraces, where round and rectangular pools are cut into the bedrock.
       uk: Пройдіть від подвійної брами до дальніх терас, де у скелі висічено круглі й прямокутні басейни.
@@ -411,8 +411,11 @@ places:
           потім друге.
     reconstruction:
       en: >-
-        The gateways and several walls and platforms were reassembled from fallen stone in campaigns that began in 1938.
-      uk: Брами, частину мурів і платформ наново складено з упалого каміння під час робіт, розпочатих 1938 року.
+        The gateways and several walls and platforms were reassembled from fallen stone, in work begun under Dutch rule
+        and continued by Indonesia from 1952.
+      uk: >-
+        Брами, частину мурів і платформ наново склали з упалого каміння: роботи почали за нідерландського правління, а
+        від 1952 року їх продовжила Індонезія.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Ratu Boko”'
@@ -440,7 +443,7 @@ places:
         стоять вежі Брахми й Вішну, а довкола колись було 224 малі святилища. Його зазвичай ототожнюють із храмом,
         описаним у написі 856 року, і пов’язують із царем Ракаєм Пікатаном, дружиною якого, як вважають, була буддистка
         з роду Шайлендрів; великих буддійських храмів по сусідству ніхто не чіпав. Слава тривала недовго. До 929 року
-        двір перебрався до Східної Яви, чи то через виверження Мерапі, чи то заради морської торгівлі, а вежі зрештою
+        двір перебрався на Східну Яву, чи то через виверження Мерапі, чи то заради морської торгівлі, а вежі зрештою
         повалили землетруси.
     lookFor:
       en: >-
@@ -545,7 +548,7 @@ places:
         date from 2000. The other halls are centuries later than the foundation.
       uk: >-
         Будівлі школи в останньому дворі зруйновано під час війни з Францією в 1946–1947 роках; нинішні зведено 2000
-        року. Інші зали на кілька століть молодші за сам храм.
+        року. Інші зали з’явилися через кілька століть після заснування храму.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Temple of Literature, Hanoi”'
@@ -574,24 +577,24 @@ places:
         be found in the midst of worldly duties. He never quite gave those up: on a visit to Champa he promised his
         daughter to its king, the match that won two provinces. He died in these hills in 1308.
       uk: >-
-        Чан Нян Тонг провів країну крізь монгольські навали 1285 і 1288 років. Через п’ять років після другої перемоги,
-        ще не маючи сорока, він передав трон синові, а 1299 року оселився на цій горі ченцем. Тут він заснував Чуклам,
-        «Бамбуковий гай», в’єтнамську школу дзен, яка вчила, що пробудження можливе й серед мирських обов’язків. Сам він
-        їх до кінця не зрікся: відвідуючи Чампу, пообіцяв її цареві свою доньку, і цей шлюб приніс Дайв’єтові дві
-        провінції. Помер він у цих горах 1308 року.
+        Чан Нян Тонг очолював країну під час монгольських навал 1285 і 1288 років. Через п’ять років після другої
+        перемоги, ще не маючи сорока, він передав трон синові, а 1299 року оселився на цій горі ченцем. Тут він заснував
+        Чуклам, «Бамбуковий гай», в’єтнамську школу дзен, яка вчила, що пробудження можливе й серед мирських обов’язків.
+        Сам він їх до кінця не зрікся: відвідуючи Чампу, пообіцяв її цареві свою доньку, і цей шлюб приніс Дайв’єтові
+        дві провінції. Помер він у цих горах 1308 року.
     lookFor:
       en: Below Hoa Yên Pagoda, the stone Huệ Quang tower, built for his relics, stands among the tombs of later monks.
       uk: Нижче від пагоди Хоаєн серед гробниць пізніших ченців стоїть кам’яна вежа Хюекуанг, зведена для його мощей.
     reconstruction:
       en: >-
-        The temples on the pilgrim path have been rebuilt many times. The bronze shrine on the summit was installed in
-        2007.
+        The temples on the pilgrim path have been rebuilt many times, and the Huệ Quang tower keeps only its original
+        base. The bronze shrine on the summit was installed in 2007.
       uk: >-
-        Храми вздовж прочанської стежки багато разів перебудовували. Бронзове святилище на вершині встановлено 2007
-        року.
+        Храми вздовж прочанської стежки багато разів перебудовували, а у вежі Хюекуанг первісною лишилася тільки основа.
+        Бронзове святилище на вершині встановлено 2007 року.
     sources:
       - kind: secondary
-        citation: 'UNESCO World Heritage Centre, World Heritage List no. 1732'
+        citation: 'UNESCO World Heritage Centre, “Yen Tu-Vinh Nghiem-Con Son, Kiep Bac Complex of Monuments and Landscapes”'
         url: https://whc.unesco.org/en/list/1732
       - kind: secondary
         citation: 'Wikipedia contributors, “Yên Tử Mountain”'
@@ -620,12 +623,12 @@ places:
         weighing over twenty tonnes. His son is said to have warned that he feared no battle, only that the people would
         not follow. When the Ming invaded in 1406–07, few did, and China ruled the country again for twenty years.
       uk: >-
-        Хо Куї Лі був міністром, який поспішав. Він запровадив паперові гроші, обмежив розміри маєтків, а 1397 року
-        змусив ослаблий двір династії Чан переїхати до нової столиці у своїй рідній провінції; за літописами, її
-        збудували за три місяці. 1400 року він сам посів трон. Мури, майже по 900 метрів із кожного боку, облицьовано
-        вапняковими блоками, деякі з них важать понад двадцять тонн. Його син начебто застерігав, що боїться не битви, а
-        лише того, що народ не піде за ними. Коли в 1406–1407 роках вторглося мінське військо, так і сталося, і Китай
-        знову правив країною двадцять років.
+        Міністр Хо Куї Лі не гаяв часу. Він запровадив паперові гроші, обмежив розміри маєтків, а 1397 року змусив
+        ослаблий двір династії Чан переїхати до нової столиці у своїй рідній провінції; за літописами, її збудували за
+        три місяці. 1400 року він сам посів трон. Мури, майже по 900 метрів із кожного боку, облицьовано вапняковими
+        блоками, деякі з них важать понад двадцять тонн. Його син начебто застерігав, що боїться не битви, а лише того,
+        що народ не піде за ними. Коли в 1406–1407 роках вторглося військо імперії Мін, так і сталося, і Китай знову
+        правив країною двадцять років.
     lookFor:
       en: >-
         The three arches of the south gate are built of wedge-shaped blocks; beyond them, fields cover the site of the
@@ -658,17 +661,17 @@ places:
       en: >-
         Kertanagara of Singhasari sent expeditions to Sumatra and Bali, practised tantric rites and was honoured as
         Shiva and Buddha in one. When Kublai Khan demanded his submission, he sent the envoy back with a mutilated face.
-        In 1292, before the Mongol fleet could arrive, a rebel vassal killed him in his palace. His son-in-law Wijaya
-        then persuaded the invaders to destroy the rebel, turned on them, drove them back to their ships and founded
-        Majapahit. This temple in the old capital is usually taken to be the dead king’s memorial. Most of its statues
-        were shipped to the Netherlands, which returned four in 2023.
+        In 1292, before the Mongol fleet could arrive, a rebel vassal killed him in his palace. Kertanagara’s son-in-law
+        Wijaya then persuaded the invaders to destroy the rebel, turned on them, drove them back to their ships and
+        founded Majapahit. This temple in the old capital is usually taken to be the dead king’s memorial. Most of its
+        statues were shipped to the Netherlands, which returned six in 2023–24.
       uk: >-
         Кертанагара, цар Сінгасарі, посилав війська на Суматру й Балі, виконував тантричні обряди, і його шанували як
         Шиву й Будду в одній особі. Коли Хубілай зажадав покори, він відіслав посла назад зі спотвореним обличчям. 1292
-        року, ще до прибуття монгольського флоту, царя вбив у палаці бунтівний васал. Тоді його зять Віджая намовив
-        прибульців знищити бунтівника, а потім напав на них самих, відкинув до кораблів і заснував Маджапахіт. Цей храм
-        у старій столиці зазвичай вважають поминальним храмом Кертанагари. Більшість його статуй вивезли до Нідерландів;
-        чотири повернули 2023 року.
+        року, ще до прибуття монгольського флоту, царя вбив у палаці бунтівний васал. Тоді царів зять Віджая намовив
+        прибульців знищити бунтівника, а потім напав на них самих, відкинув до кораблів і заснував Маджапахіт. Цю
+        споруду в старій столиці зазвичай вважають поминальним храмом Кертанагари. Більшість його статуй вивезли до
+        Нідерландів; шість повернули у 2023–2024 роках.
     lookFor:
       en: >-
         The monster heads high on the tower are fully carved while those over the lower doors are only roughed out,
@@ -727,8 +730,8 @@ places:
           Historians disagree over whether Prapanca’s list describes real rule or a looser web of trade and homage.
           Direct control may not have gone far beyond East Java, Madura and Bali.
         uk: >-
-          Історики сперечаються, що стоїть за переліком Прапанчі: справжня влада чи вільніша мережа торгівлі й
-          шанування. Пряме правління могло обмежуватися Східною Явою, Мадурою та Балі.
+          Історики сперечаються, що стоїть за переліком Прапанчі: справжня влада чи лише мережа торговельних і васальних
+          зв’язків. Пряме правління могло обмежуватися Східною Явою, Мадурою та Балі.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Trowulan Museum”'
@@ -763,8 +766,10 @@ places:
         walls.
       uk: На Храмі нагів пишно вбрані постаті підтримують тіла величезних зміїв, що обвивають верх стін.
     reconstruction:
-      en: The Dated Temple and the Naga Temple were reassembled in 1917–18. Of the main temple only the terraces stand.
-      uk: Храм із датою та Храм нагів наново склали в 1917–1918 роках. Від головного храму стоять лише тераси.
+      en: >-
+        The Dated Temple and the Naga Temple were reassembled in the early 20th century. Of the main temple only the
+        terraces stand.
+      uk: Храм із датою та Храм нагів наново склали на початку XX століття. Від головного храму лишилися тільки тераси.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Penataran”'
@@ -808,6 +813,9 @@ places:
         uk: >-
           Невідомо ні хто збудував святилище, ні які обряди тут відправляли. Припускають культ предків, культ родючості
           й очищення душ.
+    reconstruction:
+      en: The main pyramid was subsiding, and was dismantled and reassembled in 2015–16.
+      uk: Головна піраміда просідала, тож у 2015–2016 роках її розібрали і склали наново.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Sukuh”'
@@ -833,8 +841,8 @@ places:
       uk: >-
         Боячись за своє життя при дворі, Нгуєн Хоанг 1558 року домігся призначення намісником південного прикордоння,
         земель, які колись віддала Чампа. Його рід перетворив намісництво на окрему державу. Розповідають, що на цьому
-        пагорбі з’являлася стара жінка в червоному й віщувала: істинний володар збудує тут пагоду. 1601 року він так і
-        зробив, назвавши її на честь Небесної Пані. Буддизм дав Нгуєнам спільну мову з їхніми підданими, і
+        пагорбі з’являлася стара жінка в червоному й віщувала: істинний володар збудує тут пагоду. 1601 року Нгуєн Хоанг
+        так і зробив, назвавши її на честь Небесної Пані. Буддизм дав Нгуєнам спільну мову з їхніми підданими, і
         переселенцями, і чамами. Один із нащадків відлив 1710 року великий дзвін, а імператор Тхієу Чі 1844 року додав
         семиярусну вежу.
     lookFor:
@@ -877,7 +885,7 @@ places:
         moved to Đà Nẵng, leaving the old town intact.
       uk: >-
         Князі Нгуєн стримували значно численніших північних суперників гарматами, а гроші на них давав Хойан у гирлі
-        тієї самої річки, що служила чамам Мішону. Мінський Китай забороняв пряму торгівлю з Японією, тож купці обох
+        тієї самої річки, що служила чамам Мішону. Китай доби Мін забороняв пряму торгівлю з Японією, тож купці обох
         країн зустрічалися тут і міняли шовк на срібло, живучи в окремих кварталах. Цей критий міст приписують японцям.
         Коли 1635 року сьоґун заборонив заморські плавання, їхня громада змаліла, і про міст та його невеликий храм
         дбали вже китайці. Згодом річка замулилася, торгівля перейшла до Дананга, а старе місто лишилося неторканим.
@@ -898,7 +906,7 @@ places:
         The bridge was rebuilt or repaired in 1763, 1817, 1875 and later, then completely dismantled and reassembled in
         2022–24.
       uk: >-
-        Міст перебудовували або лагодили 1763, 1817, 1875 року й пізніше, а у 2022–2024 роках повністю розібрали і
+        Міст перебудовували або лагодили 1763, 1817, 1875 років й пізніше, а у 2022–2024 роках повністю розібрали і
         склали наново.
     sources:
       - kind: secondary
@@ -983,7 +991,7 @@ places:
         1883. A month later French ships shelled the forts below Huế, and the court accepted a protectorate, ending nine
         centuries of almost unbroken independence.
       uk: >-
-        Ти Дик був тонким конфуціанським ученим, якому випало мати справу з паровими канонерками. 1862 року він віддав
+        Ти Дик був тонким знавцем конфуціанства, якому випало мати справу з паровими канонерками. 1862 року він віддав
         Франції три південні провінції, а через два роки заклав цей обмурований сад із соснами й павільйонами, так
         виснажуючи робітників, що ті пристали до заколоту. Шістнадцять років він усамітнювався тут, рибалив і складав
         вірші. Не маючи сина, який написав би йому епітафію, він склав її сам і визнав, що не вберіг країни. Помер він у
@@ -994,6 +1002,15 @@ places:
         The stele with his confession, nearly five thousand characters long, stands in its own pavilion before the
         grave.
       uk: Стела з його сповіддю, що налічує майже п’ять тисяч ієрогліфів, стоїть в окремому павільйоні перед могилою.
+    uncertainty:
+      level: uncertain
+      note:
+        en: >-
+          The exact spot where the emperor lies is unknown. A popular but unproven story says that he was buried in
+          secret somewhere else.
+        uk: >-
+          Де саме лежить імператор, невідомо. За поширеним, але не підтвердженим переказом, його таємно поховали в
+          іншому місці.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Complex of Hué Monuments”'
