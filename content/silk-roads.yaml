@@ -181,7 +181,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Dunhuang_Mogao_Ku_2013.12.31_12-30-18.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Dunhuang_Mogao_Ku_2013.12.31_12-30-18.jpg?width=1280
   - id: yumen-pass
-    title: { en: Yumen Pass (Jade Gate), uk: Застава Юйменьґуань (Нефритова брама) }
+    title: { en: Yumen Pass (Jade Gate), uk: Юйменьґуань (Нефритова брама) }
     locality: { en: Dunhuang, uk: Дуньхуан }
     date: { en: c. 110 BCE, uk: бл. 110 до н. е. }
     country: CN
@@ -302,7 +302,8 @@ places:
         The vaults are divided into diamond shapes, many holding a single scene from the Buddha’s lives, picked out in
         lapis blue.
       uk: >-
-        Склепіння поділено на ромби, і в багатьох уміщено по одній сцені з життів Будди, підсвіченій лазуритовою синню.
+        Склепіння поділено на ромби, і в багатьох уміщено по одній сцені з життів Будди; серед барв вирізняється
+        лазуритова синь.
     uncertainty:
       level: disputed
       note:
@@ -407,9 +408,9 @@ places:
           монастир приблизно X століття.
     reconstruction:
       en: >-
-        The façade and parts of the walls and vaults were rebuilt in the 1980s.
+        The ruined building was heavily restored in the 1980s, and some of its stonework dates from then.
       uk: >-
-        Фасад і частину стін та склепінь відбудовано в 1980-х роках.
+        Напівзруйновану споруду ґрунтовно реставрували в 1980-х роках, і частина мурування походить із того часу.
     access:
       asOf: '2025-06'
       note:
@@ -439,14 +440,14 @@ places:
         Islam, and this minaret marks the site generally identified as their capital, Balasagun. A native of the city,
         Yusuf, finished the Kutadgu Bilig in about 1070, a book of advice for rulers and the first great Islamic poem in
         a Turkic language. The town dwindled after the Mongol conquest. Earthquakes have reduced the tower from perhaps
-        forty metres to under twenty-five.
+        forty-five metres to under twenty-five.
       uk: >-
         Коли близько 630 року Чуйською долиною проходив прочанин Сюаньцзан, уздовж неї вже стояли торгові містечка
         согдійських переселенців. Через три століття долина належала Караханідам, одній із перших тюркських династій, що
         прийняли іслам, і цей мінарет позначає городище, яке зазвичай ототожнюють із їхньою столицею Баласагуном.
         Тутешній уродженець Юсуф близько 1070 року завершив «Кутадгу біліг», книгу порад володарям і першу велику
         мусульманську поему тюркською мовою. Після монгольського завоювання місто занепало. Землетруси вкоротили вежу: з
-        приблизно сорока метрів лишилося менш як двадцять п’ять.
+        приблизно сорока п’яти метрів лишилося менш як двадцять п’ять.
     lookFor:
       en: >-
         The bands of pattern on the shaft are made only by setting plain bricks at different depths and angles.
@@ -483,11 +484,11 @@ places:
         from an Arab army to Mount Mugh in 722 and was captured and killed. Within about fifty years the town was empty.
         Nobody built over it, so archaeologists working since the 1940s have uncovered it street by street.
       uk: >-
-        Согдійці були найбільшими купцями суходільних шляхів і мали колонії в глибині Китаю, а Пенджикент показує, як
-        вони жили вдома. Навіть у цьому невеликому місті приблизно кожен третій дім прикрашали стінописи: бенкети,
-        богиня Нана, подвиги Рустама, байки, відомі і з Езопа, і з Індії. Останній правитель Деваштич 722 року втік від
-        арабського війська на гору Муг, але був схоплений і страчений. За якихось пів століття місто спорожніло. Його
-        ніхто не забудував, тож археологи від 1940-х років розкривають тут вулицю за вулицею.
+        Согдійці були головними купцями суходільних шляхів і мали колонії в глибині Китаю, а Пенджикент показує, як вони
+        жили вдома. Навіть у цьому невеликому місті приблизно кожен третій дім прикрашали стінописи: бенкети, богиня
+        Нана, подвиги Рустама, байки, відомі і з Езопових, і з індійських збірок. Останній правитель Деваштич 722 року
+        втік від арабського війська на гору Муг, але був схоплений і страчений. За якихось пів століття місто
+        спорожніло. Його ніхто не забудував, тож археологи від 1940-х років розкривають тут вулицю за вулицею.
     lookFor:
       en: >-
         Trace the lanes and house walls among the mounds; the best murals are now in Dushanbe and the Hermitage.
@@ -532,7 +533,7 @@ places:
         Знайдіть посеред двору опливлий горб ступи; лежачий Будда тепер у Національному музеї старожитностей у Душанбе.
     sources:
       - kind: secondary
-        citation: 'UNESCO World Heritage Centre, World Heritage List no. 1627'
+        citation: 'UNESCO World Heritage Centre, “Cultural Heritage Sites of Ancient Khuttal”'
         url: https://whc.unesco.org/en/list/1627
       - kind: secondary
         citation: 'Pleiades: A Gazetteer of Past Places, no. 656996448'
@@ -557,10 +558,10 @@ places:
     role:
       en: >-
         Bukhara’s rulers lived for well over a thousand years on this mound, which is made of their predecessors’ ruins.
-        Under the Samanids in the 10th century the city became the capital of a Persian revival, and its dynasty’s
-        silver coins travelled as far as Sweden. The young Ibn Sina, called in to treat the emir, was rewarded with the
-        run of the royal library. The present buildings belong to the later khans and emirs, who kept their mint,
-        treasury and prison here. Most of the interior burned when the Red Army bombarded the city in September 1920.
+        Under the Samanids in the 10th century the city became the capital of a Persian revival, and their silver coins
+        travelled as far as Sweden. The young Ibn Sina, called in to treat the emir, was rewarded with the run of the
+        royal library. The present buildings belong to the later khans and emirs, who kept their mint, treasury and
+        prison here. Most of the interior burned when the Red Army bombarded the city in September 1920.
       uk: >-
         Понад тисячу років правителі Бухари жили на цьому пагорбі, що виріс із руїн осель їхніх попередників. За
         Саманідів у X столітті місто стало столицею перського відродження, а срібні монети династії доходили аж до
@@ -623,10 +624,11 @@ places:
         Усередині погляньте вгору: переплетені ребра утворюють під куполом зірку.
     reconstruction:
       en: >-
-        The upper gallery and the outer surface of the dome were extensively renewed in Soviet times and in the early
-        2000s.
+        The upper galleries were largely rebuilt, partly by conjecture, in the 20th century, and the whole tomb was
+        restored in 2002–2004. Most of the painted ornament inside is a recreation.
       uk: >-
-        Верхню галерею та зовнішню поверхню купола значною мірою оновлено за радянських часів і на початку 2000-х років.
+        Верхні галереї здебільшого відбудували у XX столітті, почасти за здогадом, а у 2002–2004 роках реставрували весь
+        мавзолей. Більшість розписів усередині відтворено.
     access:
       asOf: '2025-06'
       note:
@@ -666,9 +668,9 @@ places:
         tilework here that they would use again in Samarkand. Work stopped when Timur died in 1405. Kazakh khans later
         chose to be buried beside the saint.
       uk: >-
-        Ахмеда Ясаві, суфійського наставника XII століття, пам’ятають за те, що він проповідував іслам степові його
+        Ахмеда Ясаві, суфійського наставника XII століття, пам’ятають за те, що він проповідував іслам степовикам їхньою
         рідною тюркською мовою. Через два століття Тимур, який воював із Золотою Ордою і потребував прихильності
-        кочовиків, замінив скромну гробницю святого цією святинею. У головній залі під цегляним куполом діаметром
+        кочовиків, звів цей мавзолей на місці скромної гробниці святого. У головній залі під цегляним куполом діаметром
         близько вісімнадцяти метрів поставили двотонний бронзовий казан, відлитий 1399 року. Привезені з Ірану майстри
         випробували тут склепіння й кахлі, які потім повторили в Самарканді. Зі смертю Тимура 1405 року роботи
         спинилися. Згодом біля святого заповідали ховати себе казахські хани.
@@ -707,16 +709,16 @@ places:
         Timur sacked Delhi, Damascus and Baghdad, slaughtered their people and marched their craftsmen to Samarkand,
         which he meant to make the hub of Asia’s trade. He built this tomb for his grandson and chosen heir, Muhammad
         Sultan, who died in 1403. Two years later Timur himself died at Otrar, on his way to invade China, and was laid
-        here too. Sons, the astronomer Ulugh Beg and a revered holy man share the crypt. Soviet scientists who opened
-        the graves in June 1941 confirmed the injured right leg that gave him his nickname, Timur the Lame, or
-        Tamerlane.
+        here too. Two of his sons, his grandson the astronomer Ulugh Beg and a revered holy man share the crypt. Soviet
+        scientists who opened the graves in June 1941 confirmed the injured right leg that gave him his nickname, Timur
+        the Lame, or Tamerlane.
       uk: >-
         Тимур сплюндрував Делі, Дамаск і Багдад, винищив їхніх мешканців, а ремісників погнав до Самарканда, який хотів
         зробити осердям азійської торгівлі. Цю гробницю він звів для онука й обраного спадкоємця Мухаммед-Султана, що
         помер 1403 року. Через два роки сам Тимур помер в Отрарі, вирушивши в похід на Китай, і його поховали тут-таки.
-        У крипті лежать також його сини, астроном Улугбек і шанований духовний наставник. Радянські науковці, розкривши
-        могили в червні 1941 року, підтвердили каліцтво правої ноги, від якого пішло прізвисько Тимур Кульгавий, або
-        Тамерлан.
+        У крипті лежать також двоє його синів, онук-астроном Улугбек і шанований духовний наставник. Радянські науковці,
+        розкривши могили в червні 1941 року, підтвердили каліцтво правої ноги, від якого пішло прізвисько Тимур
+        Кульгавий, або Тамерлан.
     lookFor:
       en: >-
         Timur’s marker is the slab of dark green jade among the paler stones; the real graves lie in the crypt below.
@@ -811,7 +813,7 @@ places:
         and Russians seized by raiders and sold as slaves. Their captivity gave the Russian Empire a pretext for
         conquest in 1873. The khans kept a dependent throne until 1920, while the railways took over the carrying trade.
       uk: >-
-        Хіва показує караванний світ на його схилі. Ханська «стара фортеця», закладена в 1680-х роках і значно
+        У Хіві караванний світ доживав свого віку. Ханська «стара фортеця», закладена в 1680-х роках і значно
         перебудована на початку XIX століття, вміщувала під західним муром міста мечеть, карбівню, арсенал і гарем.
         Каравани ханства ходили тепер здебільшого на північ, до Оренбурга й Каспію, а одним із головних товарів були
         люди: захоплених у набігах персів і росіян продавали в рабство. Їхня неволя дала Російській імперії привід для
@@ -849,10 +851,11 @@ places:
     role:
       en: >-
         Much of the silk that reached Europe overland had never seen China. Silkworms were being raised around the
-        Caspian by the early Middle Ages, and Sheki, among mulberry groves below the Great Caucasus, lived on them.
-        After a mudflow wrecked the old town in 1772, it was rebuilt higher up, with airy attics for the worms and large
-        inns for the buyers. In this one a merchant stored his bales at ground level and slept above them. When disease
-        struck the silkworms of France and Italy in the mid-19th century, European dealers came here for healthy eggs.
+        Caspian by the early Middle Ages, and Sheki, among mulberry groves below the Greater Caucasus, made its living
+        from them. After a mudflow wrecked the old town in 1772, it was rebuilt higher up, with airy attics for the
+        worms and large inns for the buyers. In this one a merchant stored his bales at ground level and slept above
+        them. When disease struck the silkworms of France and Italy in the mid-19th century, European dealers came here
+        for healthy eggs.
       uk: >-
         Чимало шовку, що потрапляв до Європи суходолом, ніколи не бачило Китаю. Довкола Каспію шовкопрядів розводили вже
         в ранньому Середньовіччі, і Шекі, оточене шовковичними садами під Великим Кавказом, жило саме з них. Коли 1772
@@ -865,12 +868,14 @@ places:
       uk: >-
         Затримайтеся під цегляним куполом входу, перш ніж вийти на подвір’я з двома ярусами аркад.
     access:
-      asOf: '2025-06'
+      asOf: '2025-12'
       note:
         en: >-
-          The building has been used as a hotel, and hours for other visitors vary; check before going.
+          Azerbaijan’s land borders are closed to arriving travellers, so come by air. The building has long been used
+          as a hotel; check that it is open to visitors.
         uk: >-
-          Будівлю пристосовано під готель, і години для інших відвідувачів змінюються; уточніть їх заздалегідь.
+          Сухопутні кордони Азербайджану закрито на в’їзд, тож прибувати треба літаком. Будівлю віддавна використовували
+          як готель; уточніть, чи пускають туди відвідувачів.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Historic Centre of Sheki with the Khan’s Palace”'
@@ -911,6 +916,12 @@ places:
         Look down into the gorge for the two stumps of the medieval bridge, one in Türkiye and one in Armenia.
       uk: >-
         Погляньте в ущелину на дві опори середньовічного мосту: одна стоїть у Туреччині, друга у Вірменії.
+    reconstruction:
+      en: >-
+        Stretches of the city walls and much of the so-called Merchant’s Palace were rebuilt in new stone in the 1990s.
+      uk: >-
+        Відтинки міських мурів і значну частину так званого Купецького палацу відбудували з нового каменю в 1990-х
+        роках.
     access:
       asOf: '2025-06'
       note:
@@ -937,7 +948,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Ani_townwall.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Ani_townwall.jpg?width=1280
   - id: sultan-han-aksaray
-    title: { en: Sultan Han, uk: Султан-хан }
+    title: { en: Sultan Han, uk: Караван-сарай Султан-хан }
     locality: { en: 'Sultanhanı, near Aksaray', uk: Султанхани поблизу Аксарая }
     date: { en: '1229', uk: '1229' }
     country: TR
@@ -955,9 +966,10 @@ places:
       uk: >-
         Для сельджуцьких султанів Анатолії торгівля була державною справою. Вони здобули порти на Чорному й Середземному
         морях, уклали угоди з Венецією, а вздовж доріг поставили укріплені заїзди приблизно за день переходу один від
-        одного. Цей, один із найбільших, звів 1229 року для Кей-Кубада I на шляху з Коньї до Аксарая зодчий, чиє ім’я
-        вказує на Дамаск. Тут є відкрите подвір’я на літо і склепінчаста зала заввишки з церкву на зиму. Харчі для
-        мандрівників і догляд за худобою в таких заїздах оплачували з доброчинних фундацій.
+        одного. Цей, один із найбільших, постав 1229 року на шляху з Коньї до Аксарая на замовлення Кей-Кубада I; ім’я
+        зодчого вказує на його зв’язок із Дамаском. Тут є відкрите подвір’я на літо і склепінчаста зала заввишки з
+        церкву на зиму. Харчі для мандрівників і догляд за їхніми тваринами в таких заїздах оплачували з доброчинних
+        фундацій.
     lookFor:
       en: >-
         The little mosque in the middle of the court is raised on four arches, clear of the pack animals.
@@ -965,18 +977,18 @@ places:
         Маленьку мечеть посеред подвір’я піднято на чотирьох арках, подалі від в’ючних тварин.
     reconstruction:
       en: >-
-        Repaired after a fire in 1278, the han had large areas of its outer stonework replaced in 20th- and 21st-century
-        restorations.
+        The inn was restored in the 20th century and again in 2017–2019, when the cornices and the missing parts of the
+        main portal were made in new stone.
       uk: >-
-        Заїзд лагодили після пожежі 1278 року, а під час реставрацій XX–XXI століть замінили великі ділянки зовнішнього
-        мурування.
+        Заїзд реставрували у XX столітті та знову у 2017–2019 роках, коли карнизи й утрачені частини головного порталу
+        виклали з нового каменю.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Sultan Han”'
         url: https://en.wikipedia.org/wiki/Sultan_Han
     works: [frankopan-2015]
   - id: koza-han-bursa
-    title: { en: Koza Han, uk: Коза-хан }
+    title: { en: Koza Han, uk: Караван-сарай Коза-хан }
     locality: { en: Bursa, uk: Бурса }
     date: { en: '1491', uk: '1491' }
     country: TR
@@ -996,7 +1008,8 @@ places:
         агенти з Флоренції та Генуї із сукном і готівкою. Султан Баязид II відкрив цей торговий заїзд 1491 року, щоб
         орендна плата йшла на його мечеть у Стамбулі. Паки зважували, обкладали митом і продавали далі, до Італії або
         місцевим ткачам оксамиту й парчі. Згодом Бурса почала розводити власних шовкопрядів, і будівля дістала назву
-        «Коконовий хан» від торгів, що відбувалися на подвір’ї щоліта. У крамницях нагорі досі продають шовк.
+        Коза-хан, тобто «коконовий заїзд», від торгів, що відбувалися на подвір’ї щоліта. У крамницях нагорі досі
+        продають шовк.
     lookFor:
       en: >-
         From the upper gallery, look down on the small octagonal prayer room standing over a fountain among the tea
