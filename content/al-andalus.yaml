@@ -4,19 +4,19 @@ order: 18
 tier: premium
 title: { en: Al-Andalus and the Maghreb, uk: Аль-Андалус і Магриб }
 era: { en: 711–1614, uk: 711–1614 }
-region: { en: Iberia and Morocco, uk: Іберія та Марокко }
+region: { en: Iberia and Morocco, uk: Піренейський півострів і Марокко }
 hue: 14
 cover: alhambra
 intro:
   en: >-
-    For nearly eight hundred years the Strait of Gibraltar had Muslim kingdoms on both sides. A mostly Berber army
-    crossed it in 711, and the land it conquered, al-Andalus, came to have the grandest cities in western Europe. The
-    crossings never stopped: soldiers and gold went north, while masons, scholars and at last refugees went south. This
-    journey follows both shores, from the caliphs of Córdoba through two Moroccan empires to the fall of Granada.
-    Muslims, Christians and Jews lived side by side here on unequal terms, sometimes in peace and sometimes under
-    persecution. Their buildings show how much they borrowed from one another, even when at war.
+    For some seven centuries the Strait of Gibraltar had Muslim kingdoms on both sides. A mostly Berber army crossed it
+    in 711, and the land it conquered, al-Andalus, came to have the grandest cities in western Europe. The crossings
+    never stopped: soldiers and gold went north, while masons, scholars and at last refugees went south. This journey
+    follows both shores, from the caliphs of Córdoba through two Moroccan empires to the fall of Granada. Muslims,
+    Christians and Jews lived side by side here on unequal terms, sometimes in peace and sometimes under persecution.
+    Their buildings show how much they borrowed from one another, even when at war.
   uk: >-
-    Майже вісімсот років мусульманські держави лежали обабіч Гібралтарської протоки. У 711 році її перетнуло військо,
+    Близько семи століть мусульманські держави лежали обабіч Гібралтарської протоки. У 711 році її перетнуло військо,
     здебільшого берберське, і в завойованій країні, аль-Андалусі, згодом виросли найвеличніші міста Західної Європи. Рух
     через протоку не припинявся: на північ ішли вояки й золото, на південь — муляри, учені, а зрештою біженці. Ця
     подорож веде обома берегами: від кордовських халіфів через дві марокканські імперії до падіння Гранади. Мусульмани,
@@ -30,8 +30,8 @@ chapters:
         A fugitive prince from Syria founded a dynasty in Córdoba. His heirs outlasted their rebels and claimed the
         leadership of Islam.
       uk: >-
-        Утікач із Сирії заснував у Кордові династію. Його нащадки здолали заколотників і заявили права на провід у
-        всьому ісламському світі.
+        Царевич, що втік із Сирії, заснував у Кордові династію. Його нащадки здолали заколотників і заявили права на
+        провід у всьому ісламському світі.
     places: [great-mosque-of-cordoba, bobastro, madinat-al-zahra, palm-grove-of-elche, bab-al-mardum-mosque]
   - id: taifas-and-almoravids
     title: { en: Taifa kings and Almoravids, uk: Володарі тайф і Альморавіди }
@@ -94,13 +94,13 @@ places:
         Near the end of his life he began this mosque. His builders had only short Roman and Visigothic columns, so they
         gained height by stacking one arch on another. Three enlargements repeated the idea as the city grew, and in the
         960s al-Hakam II obtained a mosaicist from the Byzantine emperor, as his ancestors were said to have done in
-        Syria. The mosque became a cathedral in 1236; a towering choir was planted in its middle from 1523.
+        Syria. The mosque became a cathedral in 1236; a towering chancel and choir were planted in its middle from 1523.
       uk: >-
         Абд ар-Рахман I урятувався від різанини, у якій загинув його рід, дамаські халіфи Омеяди, і 756 року захопив
         Кордову. Наприкінці життя він заклав цю мечеть. Будівничі мали тільки короткі римські й вестготські колони, тож
         додали висоти, поставивши арку на арку. Місто росло, і три розширення повторили цей прийом, а в 960-х роках
         аль-Хакам II запросив мозаїста від візантійського імператора, як, за переказом, чинили його предки в Сирії. У
-        1236 році мечеть стала собором; від 1523 року посеред неї зводили високі хори.
+        1236 році мечеть стала собором; від 1523 року посеред неї зводили високу вівтарну частину з хором.
     lookFor:
       en: >-
         Beside the gold mosaic of the mihrab, lobed arches cross one another to screen the place where the caliph
@@ -242,7 +242,7 @@ places:
         al-Andalus. The Christians who took the town in the 13th century kept the system, and Spanish still calls its
         channels by an Arabic name, acequias.
       uk: >-
-        Прибутки халіфів починалися в таких місцях. Коли наприкінці X століття постало мусульманське Ельче, солонувату
+        Скарбницю халіфів наповнювали саме такі сади. Коли наприкінці X століття постало мусульманське Ельче, солонувату
         воду річки Віналопо пустили головним каналом і стали ділити за суворою чергою. Фінікові пальми, стійкі до солі,
         садили довкола прямокутних ділянок, щоб у їхньому затінку росли гранати й кормові трави, як у сахарській оазі.
         Завдяки такому зрошенню в аль-Андалусі поширилися рис, цукрова тростина, бавовник і гіркі апельсини. Християни,
@@ -251,7 +251,8 @@ places:
       en: >-
         What seems a forest is a grid: find a line of palms and follow the water channel at its foot.
       uk: >-
-        Те, що здається лісом, насправді є сіткою: знайдіть ряд пальм і пройдіть уздовж канави біля їхнього підніжжя.
+        Гай лише здається лісом, а насправді це правильна сітка: знайдіть ряд пальм і пройдіть уздовж канави біля
+        їхнього підніжжя.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Palmeral of Elche”'
@@ -283,10 +284,11 @@ places:
         eventually became a chapel, now Cristo de la Luz, with an apse added in much the same brickwork.
       uk: >-
         Викладений із цегли напис повідомляє, що Ахмад ібн Хадіді звів цю мечеть власним коштом, сподіваючись раю, і
-        датує її зимою 999–1000 років. Вона має лише близько восьми метрів уздовж і впоперек, але кожну з дев’яти
-        комірок перекрито іншим ребристим склепінням, зменшеною подобою халіфських куполів у Кордові. Столична мода
-        дійшла до приватних замовників на пограниччі. У 1085 році Толедо здобув Альфонсо VI, король Леону й Кастилії; з
-        часом мечеть стала каплицею, відомою нині як Крісто-де-ла-Лус, і дістала апсиду з майже такої самої цегли.
+        датує її зимою 999–1000 років. Вона має лише близько восьми метрів уздовж і впоперек, але кожна з дев’яти її
+        частин має своє, не схоже на інші ребристе склепіння, зменшену подобу халіфських куполів у Кордові. Столична
+        мода дійшла до приватних замовників на пограниччі. У 1085 році Толедо здобув Альфонсо VI, король Леону й
+        Кастилії; з часом мечеть стала каплицею, відомою нині як Крісто-де-ла-Лус, і дістала апсиду з майже таким самим
+        цегляним муруванням.
     lookFor:
       en: >-
         Read the top of the street front, where the Arabic letters are made from pieces of ordinary brick.
@@ -357,18 +359,18 @@ places:
     role:
       en: >-
         Al-Muqtadir of Zaragoza paid gold to Christian kings to leave him alone, and built this “House of Joy” outside
-        his city’s walls. Weak in arms, the taifa courts competed in learning and luxury. His craftsmen took the
-        interlaced arches of Córdoba and knotted them in plaster until they no longer seem to hold anything up. His son
-        al-Mutaman wrote a major treatise on geometry and employed a Castilian exile, El Cid, to fight Christians and
-        Muslims alike. After 1118 the kings of Aragon moved in. The building has since housed the Inquisition, a
-        barracks and the regional parliament.
+        his city’s walls. Weak in arms, the taifa courts competed in learning and luxury. The craftsmen here took the
+        interlaced arches of Córdoba and knotted them in plaster until they no longer seem to hold anything up. The
+        king’s son al-Mutaman wrote a major treatise on geometry and employed a Castilian exile, El Cid, to fight
+        Christians and Muslims alike. After 1118 the kings of Aragon moved in. The building has since housed the
+        Inquisition, a barracks and the regional parliament.
       uk: >-
         Аль-Муктадір, володар Сарагоси, відкуповувався золотом від християнських королів, а за міськими мурами звів собі
-        цей «Дім радості». Слабкі на полі бою, двори тайф змагалися в ученості й розкоші. Його майстри взяли переплетені
-        арки Кордови й заплутали їх у гіпсі так, що ті начебто вже нічого не тримають. Його син аль-Мутаман написав
-        ґрунтовний трактат із геометрії та найняв кастильського вигнанця Сіда воювати і з християнами, і з мусульманами.
-        Після 1118 року тут оселилися королі Арагону. Відтоді палац слугував інквізиції, був казармою і став осідком
-        регіонального парламенту.
+        цей «Дім радості». Слабкі на полі бою, двори тайф змагалися в ученості й розкоші. Тутешні майстри так вигадливо
+        сплели в гіпсі перехрещені кордовські арки, що ті начебто вже нічого не тримають. Син володаря аль-Мутаман
+        написав ґрунтовний трактат із геометрії та найняв кастильського вигнанця Сіда воювати і з християнами, і з
+        мусульманами. Після 1118 року тут оселилися королі Арагону. Відтоді палац слугував інквізиції, був казармою і
+        став осідком регіонального парламенту.
     lookFor:
       en: >-
         Off the north portico, find the tiny octagonal oratory with its horseshoe prayer niche.
@@ -416,9 +418,9 @@ places:
         Налякані падінням Толедо, володарі тайф звернулися до Альморавідів, сахарських воїнів із закритими обличчями,
         які щойно заснували Марракеш. У 1086 році Альморавіди розбили кастильців, а тоді скинули тих, хто їх запросив.
         Натомість їх самих підкорив андалуський смак. Алі ібн Юсуф поставив цей павільйон над водоймою біля своєї
-        великої мечеті, імовірно для обмивання перед молитвою, і його купол варіює кордовські зразки. Наступна династія
-        знищила майже все інше, що Альморавіди звели у своїй столиці. Кубба вціліла напівзасипаною, і в середині XX
-        століття її розкопали.
+        великої мечеті, імовірно для обмивання перед молитвою, і його купол на свій лад повторює кордовські зразки.
+        Наступна династія знищила майже все інше, що Альморавіди звели у своїй столиці. Кубба вціліла напівзасипаною, і
+        в середині XX століття її розкопали.
     lookFor:
       en: >-
         Go down to the 12th-century street level and look up into the dome at the carved shells, pine cones and leaves.
@@ -515,19 +517,19 @@ places:
         З дороги в долині видно, як тісно гори обступають це місце: Альморавіди так і не змогли його здобути.
     reconstruction:
       en: >-
-        Partly rebuilt in the 1990s, the mosque largely collapsed in the earthquake of September 2023. Rebuilding with
-        salvaged bricks was in hand in 2024.
+        Partly rebuilt in the 1990s, the mosque largely collapsed in the earthquake of September 2023. A second
+        rebuilding was under way in 2025.
       uk: >-
-        Частково відбудована в 1990-х роках, мечеть майже повністю завалилася під час землетрусу у вересні 2023 року. У
-        2024-му почали відбудову з урятованої цегли.
+        Частково відбудована в 1990-х роках, мечеть здебільшого завалилася під час землетрусу у вересні 2023 року. У
+        2025-му тривала нова відбудова.
     access:
-      asOf: '2024-09'
+      asOf: '2025-05'
       note:
         en: >-
           The mosque is a building site after the earthquake; check whether it has reopened, and the state of the
           mountain road.
         uk: >-
-          Після землетрусу мечеть є будівельним майданчиком; перевірте, чи її вже відкрили і в якому стані гірська
+          Після землетрусу в мечеті тривають будівельні роботи; перевірте, чи її вже відкрили і в якому стані гірська
           дорога.
     sources:
       - kind: secondary
@@ -547,22 +549,24 @@ places:
       en: >-
         The Almohads declared the mosques of conquered Marrakesh wrongly aligned and built their own on the site of the
         Almoravid palace. Then, for reasons still unclear, they built it again next door at a slightly different angle.
-        They kept one trophy, an inlaid pulpit ordered from Córdoba in 1137. The mosque is named after the booksellers
-        who traded beside it, and this severe dynasty proved a bookish one: it was in Marrakesh that the caliph Abu
-        Yaqub Yusuf encouraged Ibn Rushd, known in Europe as Averroes, to write his commentaries on Aristotle.
+        They kept one trophy, an inlaid pulpit ordered from Córdoba in 1137 and now shown in the Badi Palace. The mosque
+        is named after the booksellers who traded beside it, and this severe dynasty proved a bookish one: it was in
+        Marrakesh that the caliph Abu Yaqub Yusuf encouraged Ibn Rushd, known in Europe as Averroes, to write his
+        commentaries on Aristotle.
       uk: >-
         Альмохади оголосили, що мечеті здобутого Марракеша зорієнтовано хибно, і звели власну на місці альморавідського
         палацу. Потім, з досі не з’ясованих причин, збудували її вдруге, поруч і під трохи іншим кутом. Один трофей вони
-        зберегли: інкрустований мінбар, замовлений у Кордові 1137 року. Назву мечеть дістала від книгарів, що торгували
-        біля неї, і сувора династія справді виявилася книжною: саме в Марракеші халіф Абу Якуб Юсуф заохотив Ібн Рушда,
-        знаного в Європі як Аверроес, написати коментарі до Арістотеля.
+        зберегли: інкрустований мінбар, замовлений у Кордові 1137 року; нині його виставлено в палаці Ель-Баді. Назву
+        мечеть дістала від книгарів, що торгували біля неї, і сувора династія справді виявилася книжною: саме в
+        Марракеші халіф Абу Якуб Юсуф заохотив Ібн Рушда, знаного в Європі як Аверроес, написати коментарі до
+        Арістотеля.
     lookFor:
       en: >-
         Rows of pier stumps beside the minaret mark the first mosque; the tower’s windows shift from face to face as the
         ramp climbs inside.
       uk: >-
-        Ряди підмурків біля мінарета позначають першу мечеть; вікна на гранях вежі розташовано по-різному, бо всередині
-        піднімається пандус.
+        Ряди зруйнованих стовпів біля мінарета лишилися від першої мечеті; вікна на гранях вежі розташовано по-різному,
+        бо всередині піднімається пандус.
     access:
       asOf: '2025-06'
       note:
@@ -598,8 +602,8 @@ places:
         An imperial capital on a dry plain had to be engineered. Underground galleries, called khettaras, tapped the
         groundwater below the Atlas and brought it by gravity to raised basins, from which it ran out to walled
         orchards. This basin, nearly two hundred metres long, is attributed to Abd al-Mumin. Such estates earned the
-        caliphs a large income from olives and fruit, and one chronicle says that their cadets learned to swim in the
-        reservoirs. The Almohads took the model to Seville in the 1170s. The green-roofed pavilion is much later,
+        caliphs a large income from olives and fruit, and one chronicle says that their future officials learned to swim
+        in the reservoirs. The Almohads took the model to Seville in the 1170s. The green-roofed pavilion is much later,
         finished for an Alawi sultan around 1870.
       uk: >-
         Імперська столиця на сухій рівнині не могла обійтися без інженерів. Підземні галереї, хеттари, збирали ґрунтову
@@ -681,13 +685,14 @@ places:
     role:
       en: >-
         Rabat began as Ribat al-Fath, the “stronghold of victory”, where Almohad armies gathered before crossing to
-        Spain. Yaqub al-Mansur planned a mosque in which such an army could pray together, about 180 metres long and
-        larger than any other in the Muslim West. When he died in 1199 the work stopped. The minaret, sister to those of
-        Marrakesh and Seville, had reached 44 metres, well short of its intended height. His successors had neither the
-        victories nor the money to continue, and for centuries much of the ground within his city walls remained fields.
+        al-Andalus. Yaqub al-Mansur planned a mosque in which such an army could pray together, about 180 metres long
+        and larger than any other in the Muslim West. When he died in 1199 the work stopped. The minaret, sister to
+        those of Marrakesh and Seville, had reached 44 metres, well short of its intended height. His successors had
+        neither the victories nor the money to continue, and for centuries much of the ground within his city walls
+        remained fields.
       uk: >-
         Рабат починався як Рібат аль-Фатх, «твердиня перемоги», де альмохадські війська збиралися перед переправою до
-        Іспанії. Якуб аль-Мансур задумав мечеть, у якій таке військо могло б молитися разом: близько 180 метрів
+        аль-Андалусу. Якуб аль-Мансур задумав мечеть, у якій таке військо могло б молитися разом: близько 180 метрів
         завдовжки, більшу за будь-яку іншу на мусульманському Заході. З його смертю 1199 року роботи спинилися. Мінарет,
         рідний брат марракеського й севільського, сягнув 44 метрів, значно менше від задуманого. Наступникам забракло і
         перемог, і грошей, щоб будувати далі, тож чимала частина землі в міських мурах століттями лишалася полями.
@@ -698,9 +703,10 @@ places:
         Пройдіть до кінця колонних рядів і озирніться на вежу, щоб відчути розмір задуманої зали.
     reconstruction:
       en: >-
-        The columns were set up again on a new pavement in the 20th century; the tower is original.
+        The columns, many of them toppled by the earthquake of 1755, were set up again in the 20th century; the tower is
+        original.
       uk: >-
-        Колони наново встановили на новому бруку у XX столітті; вежа автентична.
+        Колони, чимало з яких повалив землетрус 1755 року, наново встановили у XX столітті; вежа автентична.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Rabat, Modern Capital and Historic City: a Shared Heritage”'
@@ -816,19 +822,19 @@ places:
     lng: -4.98281
     role:
       en: >-
-        The Marinids, who replaced the Almohads in Morocco, were the last to lead a great army across the Strait, and it
-        was beaten near Tarifa in 1340. Having no holy founder, they sought legitimacy by building colleges. Abu Inan,
-        who had overthrown his own father, paid for the grandest, which also served as a Friday mosque. Its tile mosaic
-        and carved plaster are close kin to the Alhambra’s, for people moved constantly between the two courts. Four
-        years after it was finished, Granada’s deposed sultan Muhammad V fled to Fez, with his vizier, the writer Ibn
-        al-Khatib.
+        The Marinids, who replaced the Almohads in Morocco, were the last Muslim dynasty to lead a great army across the
+        Strait, and it was beaten near Tarifa in 1340. Having no holy founder, they sought legitimacy by building
+        colleges. Abu Inan, who had overthrown his own father, paid for the grandest, which also served as a Friday
+        mosque. Its tile mosaic and carved plaster are close kin to the Alhambra’s, for people moved constantly between
+        the two courts. Four years after it was finished, Granada’s deposed sultan Muhammad V fled to Fez, with his
+        vizier, the writer Ibn al-Khatib.
       uk: >-
-        Мариніди, що змінили Альмохадів у Марокко, останніми повели велике військо через протоку, і 1340 року його
-        розбили під Тарифою. Не маючи святого засновника, династія утверджувала свої права, будуючи школи. Найвеличнішу,
-        що була водночас і п’ятничною мечеттю, оплатив Абу Інан, який скинув із престолу власного батька. Її кахляна
-        мозаїка й різьблений гіпс близько споріднені з альгамбрськими, адже між двома дворами люди їздили постійно.
-        Через чотири роки після завершення медресе до Феса втік повалений гранадський султан Мухаммед V зі своїм
-        візиром, письменником Ібн аль-Хатібом.
+        Мариніди, що заступили Альмохадів у Марокко, останніми з мусульманських династій повели велике військо через
+        протоку, і 1340 року його розбили під Тарифою. Не маючи святого засновника, вони утверджували свої права,
+        будуючи школи. Найвеличнішу, що була водночас і п’ятничною мечеттю, оплатив Абу Інан, який скинув із престолу
+        власного батька. Її кахляна мозаїка й різьблений гіпс близько споріднені з альгамбрськими, адже між двома
+        дворами люди їздили постійно. Через чотири роки після завершення медресе до Феса втік повалений гранадський
+        султан Мухаммед V зі своїм візиром, письменником Ібн аль-Хатібом.
     lookFor:
       en: >-
         Across the street, a row of twelve small windows and wooden brackets is what remains of the sultan’s water
@@ -867,18 +873,19 @@ places:
         declined an offer of his ancestors’ Sevillian estates. Art of this kind, made under Christian rule, is now
         called Mudéjar.
       uk: >-
-        Понад століття після падіння Севільї християнський король захотів мати палац, як у султана. Педро I Кастильський
-        звів його в старій альмохадській резиденції руками мусульманських майстрів із Севільї й Толедо, а також, як
-        вважають, присланих Мухаммедом V Гранадським, якому щойно допоміг повернути престол. Арабські написи славлять
-        «нашого володаря, султана дона Педро». Історик Ібн Хальдун прибув до його двору послом від Гранади й відхилив
-        пропозицію повернути собі севільські маєтки предків. Таке мистецтво, створене під християнською владою, нині
-        називають мудехаром.
+        Більш ніж через століття після падіння Севільї християнський король захотів мати палац, як у султана. Педро I
+        Кастильський звів його в старій альмохадській резиденції руками мусульманських майстрів із Севільї й Толедо, а
+        також, як вважають, присланих Мухаммедом V Гранадським, якому щойно допоміг повернути престол. Арабські написи
+        славлять «нашого володаря, султана дона Педро». Історик Ібн Хальдун прибув до його двору послом від Гранади й
+        відхилив пропозицію повернути собі севільські маєтки предків. Таке мистецтво, створене під християнською владою,
+        нині називають мудехаром.
     lookFor:
       en: >-
         On the main façade, Pedro’s dedication in Gothic letters frames a blue and white Arabic motto: “There is no
         victor but God”.
       uk: >-
-        На головному фасаді готичний напис Педро обрамлює синьо-білий арабський девіз: «Немає переможця, крім Бога».
+        На головному фасаді синьо-білий арабський девіз «Немає переможця, крім Бога» обрамлено готичними літерами
+        посвяти Педро.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Cathedral, Alcázar and Archivo de Indias in Seville”'
