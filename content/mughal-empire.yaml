@@ -9,16 +9,16 @@ hue: 330
 cover: taj-mahal
 intro:
   en: >-
-    The man who founded the Mughal Empire did not much like India. Babur, a descendant of Timur who had lost Samarkand,
+    The man who founded the Mughal Empire did not much like India. Babur, a descendant of Timur driven out of Samarkand,
     complained of the heat and missed the melons of home. Yet his heirs married Rajput princesses, had Sanskrit epics
     put into Persian and came to rule well over a hundred million people, whose harvests paid for one of the richest
     courts on earth. They never settled how the throne should pass, so sons fought fathers and brothers killed brothers,
     and each winner built to prove his right. Follow the family through its gardens, forts and tombs, from a hillside in
     Kabul to an empty grave in Delhi.
   uk: >-
-    Засновник імперії Великих Моголів не надто любив Індію. Бабур, нащадок Тимура, що втратив Самарканд, нарікав на
+    Засновник імперії Великих Моголів не надто любив Індію. Бабур, вигнаний із Самарканда нащадок Тимура, нарікав на
     спеку й сумував за рідними динями. Проте його спадкоємці одружувалися з раджпутськими князівнами, замовляли перські
-    переклади санскритського епосу і зрештою правили понад сотнею мільйонів людей, чиї врожаї утримували один із
+    переклади санскритського епосу і зрештою мали значно більш як сто мільйонів підданих, чиї врожаї утримували один із
     найбагатших дворів світу. Порядку успадкування вони так і не встановили, тож сини воювали з батьками, брати вбивали
     братів, а кожен переможець будував, щоб довести своє право. Пройдіть за цією родиною її садами, фортецями й
     гробницями, від гірського схилу в Кабулі до порожньої могили в Делі.
@@ -32,8 +32,8 @@ chapters:
         One battle gave Babur northern India. His son lost it to an abler Afghan and spent fifteen years getting it
         back.
       uk: >-
-        Одна битва віддала Бабурові Північну Індію. Його син поступився нею здібнішому афганцеві й п’ятнадцять років
-        повертав утрачене.
+        Одна битва віддала Бабурові Північну Індію. У його сина її відібрав здібніший афганець, і повертати втрачене
+        довелося п’ятнадцять років.
     places: [gardens-of-babur-kabul, purana-qila-delhi, rohtas-fort, humayuns-tomb-delhi]
   - id: akbar
     title: { en: Akbar builds an empire, uk: Акбар будує імперію }
@@ -52,7 +52,7 @@ chapters:
         An emperor with a collector’s eye shared power with his Persian wife. Their court was often on the road between
         Agra, Lahore and Kashmir.
       uk: >-
-        Імператор з оком колекціонера ділив владу з дружиною-персіянкою. Їхній двір раз у раз мандрував між Агрою,
+        Імператор, завзятий колекціонер, ділив владу з дружиною-персіянкою. Їхній двір раз у раз мандрував між Агрою,
         Лахором і Кашміром.
     places: [lahore-fort, hiran-minar, shalimar-bagh-srinagar, itimad-ud-daulah-agra]
   - id: shah-jahan
@@ -131,14 +131,14 @@ places:
         Після руйнівних боїв 1990-х років мури, тераси, канал і огорожу могили відбудував у 2002–2008 роках Фонд
         культури Ага-хана.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Afghanistan. The Taliban authorities have barred women from
-          Kabul’s parks since 2022.
+          Many governments advise against all travel to Afghanistan. The Taliban authorities barred women from Kabul’s
+          parks in 2022.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Афганістану. Від 2022 року талібська влада не
-          пускає жінок до кабульських парків.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Афганістану. У 2022 році талібська влада заборонила
+          жінкам відвідувати кабульські парки.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Gardens of Babur”'
@@ -201,30 +201,31 @@ places:
     role:
       en: >-
         This fort was built to keep the Mughals out. Sher Shah began it in 1541 on the road from Kabul, to block
-        Humayun’s return and overawe the local Gakhars, who had stayed loyal to him. Four kilometres of wall follow the
-        edges of the ravines. When Humayun did come back, in 1555, the garrison left without a fight. Sher Shah’s other
-        works served his enemies better. In a reign of five years he repaired the great road across northern India,
-        assessed taxes by measuring fields and issued a standard silver rupee, all of which Akbar inherited.
+        Humayun’s return and overawe the local Gakhars, who had stayed loyal to the exile. Four kilometres of wall
+        follow the edges of the ravines. When Humayun did come back, in 1555, the garrison left without a fight. Sher
+        Shah’s other works served his enemies better. In a reign of five years he repaired the great road across
+        northern India, assessed taxes by measuring fields and issued a standard silver rupee, all of which Akbar
+        inherited.
       uk: >-
         Цю фортецю збудували, щоб не пустити Моголів. Шер-шах заклав її 1541 року на дорозі з Кабула, аби перекрити
-        Хумаюнові шлях назад і приборкати місцевих гакхарів, які лишилися тому вірними. Чотири кілометри мурів тягнуться
-        краями ярів. Коли 1555 року Хумаюн таки повернувся, залога пішла без бою. Інші справи Шер-шаха придалися його
-        ворогам більше. За п’ять років правління він відновив великий шлях через Північну Індію, запровадив
-        оподаткування за обміром полів і почав карбувати стандартну срібну рупію. Усе це успадкував Акбар.
+        Хумаюнові шлях назад і приборкати місцевих гакхарів, які лишилися вірними вигнанцеві. Чотири кілометри мурів
+        тягнуться краями ярів. Коли 1555 року Хумаюн таки повернувся, залога пішла без бою. Інші справи Шер-шаха
+        придалися його ворогам більше. За п’ять років правління він відновив великий шлях через Північну Індію,
+        запровадив оподаткування за обміром полів і почав карбувати стандартну срібну рупію. Усе це успадкував Акбар.
     lookFor:
       en: >-
         The Sohail Gate combines massive bastions with carved balconies and finely jointed stone.
       uk: >-
         У брамі Сохайл масивні бастіони поєднано з різьбленими балконами й ретельно припасованим каменем.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          Several governments advise caution in Pakistan because of terrorism and unrest; check current advice for
-          Punjab.
+          Several governments advise caution in Pakistan, or reconsidering the trip, because of terrorism and unrest;
+          check current advice for Punjab.
         uk: >-
-          Уряди низки країн радять бути обережними в Пакистані через тероризм і заворушення; перевірте чинні
-          рекомендації щодо Пенджабу.
+          Через тероризм і заворушення уряди низки країн радять бути в Пакистані обережними або відкласти поїздку;
+          перевірте чинні рекомендації щодо Пенджабу.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Rohtas Fort”'
@@ -261,7 +262,7 @@ places:
         із гератської родини і працював у Бухарі. Він дав гробниці високий подвійний купол, як у містах Тимура,
         облицював її червоним пісковиком і білим мармуром за звичаєм делійських султанів і поставив у саду, поділеному
         каналами начетверо. Піддані юного Акбара мали зрозуміти: ця родина прийшла надовго. Згодом тут поховали стільки
-        родичів, що гробниця стала династичним некрополем, а 1857 року саме в ній останній імператор здався британцям.
+        родичів, що гробниця стала династичним некрополем, а 1857 року саме тут останній імператор здався британцям.
     lookFor:
       en: >-
         In the central chamber, a prayer niche is outlined in the pierced stone screen that faces Mecca.
@@ -400,16 +401,16 @@ places:
         In 1562 the raja of this minor Hindu kingdom gave his daughter in marriage to Akbar. She became the mother of
         the next emperor, and her kinsmen became partners in the empire. Rajputs who resisted, as at Chittor, could be
         massacred; those who served kept their lands and their gods, and grew rich. Man Singh of Amber commanded Mughal
-        armies from Kabul to Bengal and began this palace with the proceeds. His successor Jai Singh I, another imperial
-        general, added a columned audience hall, a formal garden and mirrored rooms in the manner of the court he
-        served.
+        armies from Kabul to Bengal and began this palace with the proceeds. His descendant Jai Singh I, another
+        imperial general, added a columned audience hall, a formal garden and mirrored rooms in the manner of the court
+        he served.
       uk: >-
         У 1562 році раджа цього невеликого індуського князівства віддав доньку за Акбара. Вона стала матір’ю наступного
         імператора, а її родичі — співучасниками імперської влади. На раджпутів, що чинили опір, як у Читторі, могла
         чекати різанина; ті, хто служив, зберігали свої землі та своїх богів і багатіли. Ман Сінгх з Амбера водив
-        могольські війська від Кабула до Бенгалії і на здобуті статки заклав цей палац. Один із його наступників, Джай
-        Сінгх I, теж імперський полководець, додав колонну залу прийомів, регулярний сад і дзеркальні покої на зразок
-        двору, якому служив.
+        могольські війська від Кабула до Бенгалії і на здобуті статки заклав цей палац. Його нащадок Джай Сінгх I, теж
+        імперський полководець, додав колонну залу прийомів, регулярний сад і дзеркальні покої на зразок двору, якому
+        служив.
     lookFor:
       en: >-
         Over the gate to the private apartments, the god Ganesha sits amid painted flowers of Mughal design.
@@ -448,7 +449,7 @@ places:
       uk: >-
         Останні роки Акбара затьмарив син Салім, який завів окремий двір і наказав убити Абул-Фазла. Та 1605 року саме
         він під іменем Джахангір успадкував імперію від Кабула до Бенгалії, і гробниця стала його обов’язком. У спогадах
-        він пише, що 1608 року оглянув будову, лишився невдоволений і звелів частину переробити. Вийшло не схоже на
+        він пише, що 1608 року оглянув будову, лишився невдоволений і звелів частину переробити. Споруда не схожа на
         жодну іншу імператорську усипальню: яруси відкритих павільйонів без купола, завершені мармуровим двором просто
         неба. У 1688 році її пограбували повстанці-джати, і це був знак, що імперія втрачає владу навіть над своїм
         осердям.
@@ -457,6 +458,13 @@ places:
         The four white minarets on the inlaid gateway anticipate those of the Taj Mahal.
       uk: >-
         Чотири білі мінарети над інкрустованою брамою провіщають мінарети Тадж-Махалу.
+    reconstruction:
+      en: >-
+        The tops of the gateway’s four minarets, lost by the late 18th century, were rebuilt in the early 20th on Lord
+        Curzon’s orders.
+      uk: >-
+        Верхівки чотирьох мінаретів брами, утрачені до кінця XVIII століття, відбудували на початку XX за наказом лорда
+        Керзона.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Akbar’s tomb”'
@@ -490,14 +498,14 @@ places:
       uk: >-
         Перш ніж піднятися широкими сходами для слонів, пройдіть уздовж Картинної стіни й роздивіться її постаті.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          Several governments advise caution in Pakistan because of terrorism and unrest; check current advice for
-          Punjab.
+          Several governments advise caution in Pakistan, or reconsidering the trip, because of terrorism and unrest;
+          check current advice for Punjab.
         uk: >-
-          Уряди низки країн радять бути обережними в Пакистані через тероризм і заворушення; перевірте чинні
-          рекомендації щодо Пенджабу.
+          Через тероризм і заворушення уряди низки країн радять бути в Пакистані обережними або відкласти поїздку;
+          перевірте чинні рекомендації щодо Пенджабу.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Fort and Shalamar Gardens in Lahore”'
@@ -540,14 +548,14 @@ places:
       uk: >-
         Пандусами з боків ставу звірі спускалися на водопій, і з павільйону посеред води їх було чудово видно.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          Several governments advise caution in Pakistan because of terrorism and unrest; check current advice for
-          Punjab.
+          Several governments advise caution in Pakistan, or reconsidering the trip, because of terrorism and unrest;
+          check current advice for Punjab.
         uk: >-
-          Уряди низки країн радять бути обережними в Пакистані через тероризм і заворушення; перевірте чинні
-          рекомендації щодо Пенджабу.
+          Через тероризм і заворушення уряди низки країн радять бути в Пакистані обережними або відкласти поїздку;
+          перевірте чинні рекомендації щодо Пенджабу.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Hiran Minar”'
@@ -612,11 +620,11 @@ places:
         family kept its place too: Ghiyas Beg’s granddaughter was Mumtaz Mahal, for whom the Taj was built.
       uk: >-
         Гіяс-бек покинув Іран майже без гроша, а став головним міністром Джахангіра з титулом Ітімад-уд-Даула, «Опора
-        держави». Його овдовіла донька 1611 року вийшла за імператора і під іменем Нур-Джахан видавала укази та
+        держави». Його овдовіла донька 1611 року вийшла за імператора і, знана згодом як Нур-Джахан, видавала укази та
         карбувала монету від власного імені, чого не робила жодна інша могольська імператриця. Цю гробницю вона звела
-        для батьків. Будівля невелика, зате суціль укрита білим мармуром з інкрустацією кольоровим камінням; наступне
-        царювання зробило цей прийом своїм. Зберегла становище й родина: онукою Гіяс-бека була Мумтаз-Махал, для якої
-        збудували Тадж.
+        для батьків. Будівля невелика, зате суціль укрита білим мармуром з інкрустацією кольоровим камінням; за
+        наступного імператора цей прийом став улюбленим. Зберегла становище й родина: онукою Гіяс-бека була
+        Мумтаз-Махал, для якої збудували Тадж-Махал.
     lookFor:
       en: >-
         Among the inlaid patterns are cypresses, wine flasks and cups, the images of paradise in Persian poetry.
@@ -642,7 +650,7 @@ places:
         court historians say that grief turned his beard white. They are equally clear that her tomb was meant to
         proclaim his reign to posterity. It is planned as an image of her house in paradise, and the Quranic verses on
         the gate invite the soul at peace to enter God’s garden. Materials are ranked like courtiers, with red sandstone
-        for the attendant buildings and white marble for the mausoleum. He was buried beside her in 1666.
+        for the attendant buildings and white marble for the mausoleum. The emperor was buried beside her in 1666.
       uk: >-
         Мумтаз-Махал померла 1631 року, народжуючи чотирнадцяту дитину, коли супроводжувала Шах-Джахана в поході.
         Придворні історики пишуть, що від горя в нього посивіла борода. Не приховують вони й того, що гробниця мала
@@ -651,9 +659,10 @@ places:
         пісковик для допоміжних будівель, білий мармур для мавзолею. У 1666 році імператора поховали поруч із дружиною.
     lookFor:
       en: >-
-        Her cenotaph lies exactly on the central axis; his, added beside it, breaks the symmetry of the chamber.
+        Mumtaz Mahal’s cenotaph lies exactly on the central axis; Shah Jahan’s, added beside it, breaks the symmetry of
+        the chamber.
       uk: >-
-        Її кенотаф лежить точно на головній осі; його, доданий збоку, порушує симетрію зали.
+        Кенотаф Мумтаз-Махал стоїть точно на головній осі; кенотаф Шах-Джахана, доданий збоку, порушує симетрію зали.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Taj Mahal”'
@@ -680,15 +689,15 @@ places:
     role:
       en: >-
         Mughal Agra faced its river. More than forty gardens, mansions and tombs lined the Yamuna, and the court moved
-        between them by boat. The “Moonlight Garden” lies directly opposite the Taj Mahal and matches its width. Floods
-        had already spoiled it by 1652, as Prince Aurangzeb reported to his father, and it slowly vanished under silt.
-        Its ruins fed the story, started by the French jeweller Tavernier, that Shah Jahan had begun a second tomb here,
-        later imagined in black. Excavations in the 1990s found a pool, fountains and plant remains, and no trace of a
-        tomb.
+        between them by boat. The “Moonlight Garden” lies directly opposite the Taj Mahal and matches its width. The
+        river flooded it as early as 1652, as Prince Aurangzeb reported to his father, and it slowly vanished under
+        silt. Its ruins fed the story, started by the French jeweller Tavernier, that Shah Jahan had begun a second tomb
+        here, later imagined in black. Excavations in the 1990s found a pool, fountains and plant remains, and no trace
+        of a tomb.
       uk: >-
         Могольська Агра була обернена до річки. Уздовж Ямуни тяглося понад сорок садів, садиб і гробниць, між якими двір
         пересувався човнами. «Місячний сад» лежить просто навпроти Тадж-Махалу й має таку саму ширину. Уже 1652 року
-        його понівечила повінь, про що принц Аурангзеб доповів батькові, і поволі він зник під намулом. Руїни живили
+        його затопила повінь, про що принц Аурангзеб доповів батькові, і поволі він зник під намулом. Руїни живили
         пущену французьким ювеліром Таверньє оповідь, ніби Шах-Джахан почав тут другу гробницю, яку згодом уявляли
         чорною. Розкопки 1990-х років виявили басейн, водограї та рештки рослин, але жодного сліду гробниці.
     lookFor:
@@ -723,16 +732,18 @@ places:
         demolished most of the interior and put up barracks. The fort kept its meaning as the seat of Indian
         sovereignty, which is why Nehru raised the flag of independent India over its Lahore Gate in August 1947.
       uk: >-
-        Агра стала затісною для процесій Шах-Джахана, і він заснував нове Делі, Шахджаханабад, на чолі з цим палацом.
-        Крізь мармурові павільйони біг канал, названий Райським потоком, а імператор сидів на всипаному коштовностями
-        Павичевому троні. У 1739 році трон вивіз іранський володар Надір-шах. Після повстання 1857 року британці знесли
-        більшу частину внутрішньої забудови й поставили казарми. Проте форт лишився символом верховної влади в Індії, і
-        саме тому в серпні 1947 року Неру підняв над його Лахорською брамою прапор незалежної держави.
+        Агра стала затісною для процесій Шах-Джахана, і він заснував нове Делі, Шахджаханабад, осердям якого став цей
+        палац. Крізь мармурові павільйони біг канал, названий Райським потоком, а імператор сидів на всипаному
+        коштовностями Павичевому троні. У 1739 році трон вивіз іранський володар Надір-шах. Після повстання 1857 року
+        британці знесли більшу частину внутрішньої забудови й поставили казарми. Проте форт лишився символом верховної
+        влади в Індії, і саме тому в серпні 1947 року Неру підняв над його Лахорською брамою прапор незалежної держави.
     lookFor:
       en: >-
-        Behind the throne in the public audience hall, a small Florentine inlay shows Orpheus playing to the animals.
+        High behind the screened-off throne in the public audience hall, a small Florentine inlay shows Orpheus playing
+        to the animals; binoculars help.
       uk: >-
-        За троном у залі прилюдних прийомів є маленька флорентійська мозаїка: Орфей грає звірам.
+        У залі прилюдних прийомів, високо за відгородженим троном, є маленька флорентійська мозаїка з Орфеєм, що грає
+        звірам; стане в пригоді бінокль.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Red Fort Complex”'
@@ -764,11 +775,12 @@ places:
         of who ruled. It was his last great building. A year after its completion he fell ill, and his four sons went to
         war. The winner, Aurangzeb, paraded the eldest, Dara Shukoh, through these streets before having him killed.
       uk: >-
-        Нове місто Шах-Джахана будувала вся родина. Донька Джаханара розпланувала торговий Чандні-Чоук, дружини
+        Нове місто Шах-Джахана будувала вся родина. Донька Джаханара розпланувала торгову вулицю Чандні-Чоук, дружини
         фундували мечеті, а цей скелястий пагорб він приберіг для п’ятничної мечеті, тоді найбільшої в Індії. Імператор
-        урочисто прибував із форту слухати проповідь, виголошену від його імені: разом із монетою вона засвідчувала, хто
-        править. Це його остання велика будівля. Через рік після її завершення він захворів, і четверо його синів почали
-        війну. Переможець, Аурангзеб, провіз найстаршого, Дару Шукоха, цими вулицями на глум, а потім наказав убити.
+        урочисто прибував із форту слухати проповідь, у якій згадували його ім’я: це, як і карбування монети,
+        засвідчувало, хто править. Це його остання велика будівля. Через рік після її завершення він захворів, і четверо
+        його синів почали війну. Переможець, Аурангзеб, провіз найстаршого, Дару Шукоха, цими вулицями на глум, а потім
+        наказав убити.
     lookFor:
       en: >-
         The panels above the prayer hall’s arches look like scripture but are mostly Persian praise of the mosque and
@@ -794,16 +806,15 @@ places:
       en: >-
         Aurangzeb’s chief wife, Dilras Banu, died after childbirth in 1657, and her tomb was designed by Ata-Allah, son
         of the architect credited with the Taj Mahal. It is narrower and steeper than its model, and cost a small
-        fraction as much. Its position says more than its style. This is the Deccan, far south of Agra, where Aurangzeb
-        would spend his last twenty-five years overthrowing two sultanates and failing to subdue the Marathas. The wars
-        enlarged the empire and exhausted it. He lies at nearby Khuldabad, by his own wish in a plain grave open to the
-        sky.
+        fraction as much. It stands in the Deccan, far south of Agra, where Aurangzeb would spend his last twenty-five
+        years overthrowing two sultanates and failing to subdue the Marathas. The wars enlarged the empire and exhausted
+        it. He lies at nearby Khuldabad, by his own wish in a plain grave open to the sky.
       uk: >-
         Головна дружина Аурангзеба Ділрас Бану померла після пологів 1657 року, і її гробницю спроєктував Ата-Аллах, син
         зодчого, якому приписують Тадж-Махал. Вона вужча й стрімкіша за свій взірець, а коштувала в багато разів менше.
-        Її розташування промовистіше за стиль. Це Декан, далеко на південь від Агри, де Аурангзеб проведе останні
-        двадцять п’ять років: повалить два султанати, але так і не впокорить маратхів. Ці війни розширили імперію й
-        виснажили її. Сам він лежить неподалік, у Хулдабаді, за власним заповітом у простій могилі без даху.
+        Стоїть вона на Декані, далеко на південь від Агри. Тут Аурангзеб провів останні двадцять п’ять років: повалив
+        два султанати, але так і не впокорив маратхів. Ці війни розширили імперію й виснажили її. Сам він лежить
+        неподалік, у Хулдабаді, за власним заповітом у простій могилі без даху.
     lookFor:
       en: >-
         Find the line on the walls where marble stops and finely moulded plaster takes over.
@@ -826,7 +837,7 @@ places:
   - id: badshahi-mosque-lahore
     title: { en: Badshahi Mosque, uk: Мечеть Бадшахі }
     locality: { en: Lahore, uk: Лахор }
-    date: { en: 1671–1674, uk: 1671–1674 }
+    date: { en: 1671–1673, uk: 1671–1673 }
     country: PK
     kind: mosque
     backdrop: hills
@@ -860,14 +871,14 @@ places:
         Верхівки мінаретів, утрачені під час землетрусу XIX століття, відбудували, а подвір’я перемостили пісковиком під
         час ремонту 1939–1960 років.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          Several governments advise caution in Pakistan because of terrorism and unrest; check current advice for
-          Punjab.
+          Several governments advise caution in Pakistan, or reconsidering the trip, because of terrorism and unrest;
+          check current advice for Punjab.
         uk: >-
-          Уряди низки країн радять бути обережними в Пакистані через тероризм і заворушення; перевірте чинні
-          рекомендації щодо Пенджабу.
+          Через тероризм і заворушення уряди низки країн радять бути в Пакистані обережними або відкласти поїздку;
+          перевірте чинні рекомендації щодо Пенджабу.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Badshahi Mosque”'
@@ -900,8 +911,8 @@ places:
         заклав 1678 року цю резиденцію над річкою, але невдовзі був відкликаний. Наступний намісник, Шаїста-хан, її не
         добудував: за переказом, він визнав місце нещасливим, коли 1684 року померла його донька Парі Бібі. Через два
         роки англійська Ост-Індська компанія спробувала діяти проти нього силою, і він вигнав її з факторії в Хуглі. Не
-        минуло й вісімдесяти років, як ролі змінилися: 1765 року могольський імператор передав Компанії податки
-        Бенгалії.
+        минуло й вісімдесяти років, як ролі змінилися: 1765 року могольський імператор передав Компанії право збирати
+        податки в Бенгалії.
     lookFor:
       en: >-
         Pari Bibi’s tomb uses marble and black stone brought from far inland to a delta that builds in brick.
