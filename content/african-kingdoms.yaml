@@ -9,14 +9,14 @@ hue: 30
 cover: great-mosque-djenne
 intro:
   en: >-
-    Much of the gold in medieval Cairo and Florence came from kingdoms that their merchants never saw. African rulers
-    and traders controlled the supply, sending it north by camel across the Sahara and east on the monsoon winds. They
-    took what they wanted from the exchange, including two world religions, and built in what lay to hand: living rock,
-    mud, coral, granite and grass. This journey visits five regions, as different from one another as any in Europe.
-    Colonial writers credited some of their monuments to foreigners, and colonial armies burned others. Their history
-    has been pieced together from excavation, from chronicles and from the memory of people who still use them.
+    Much of the gold in medieval Cairo and Florence came from kingdoms that few of their merchants ever saw. African
+    rulers and traders controlled the supply, sending it north by camel across the Sahara and east on the monsoon winds.
+    They took what they wanted from the exchange, including two world religions, and built in what lay to hand: living
+    rock, mud, coral, granite and grass. This journey visits five regions, as different from one another as any in
+    Europe. Colonial writers credited some of their monuments to foreigners, and colonial armies burned others. Their
+    history has been pieced together from excavation, from chronicles and from the memory of people who still use them.
   uk: >-
-    Чимало золота середньовічних Каїра та Флоренції походило з держав, яких тамтешні купці ніколи не бачили. Постачання
+    Чимало золота середньовічних Каїра та Флоренції походило з держав, де мало хто з тамтешніх купців бував. Постачання
     тримали в руках африканські володарі й торговці, відправляючи метал верблюдами на північ через Сахару та з мусонами
     на схід. Із цього обміну вони брали потрібне собі, зокрема дві світові релігії, а будували з того, що було під
     рукою: зі скелі, глини, коралу, граніту й трави. Ця подорож охоплює п’ять регіонів, не менш різних, ніж краї Європи.
@@ -125,12 +125,14 @@ places:
       uk: >-
         Другу за розміром стелу, вивезену частинами до Рима 1937 року, повернули у 2005-му і знову встановили у 2008-му.
     access:
-      asOf: '2025-06'
+      asOf: '2026-08'
       note:
         en: >-
-          Tigray remains unstable after the war of 2020–2022, and several governments advise against travel there.
+          Fighting broke out again in Tigray in 2026, after the war of 2020–2022, and several governments advise against
+          travel there.
         uk: >-
-          Після війни 2020–2022 років у Тиграї лишається неспокійно, і уряди низки країн застерігають від поїздок туди.
+          Після війни 2020–2022 років у Тиграї 2026 року знову спалахнули бої, і уряди низки країн застерігають від
+          поїздок туди.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Aksum”'
@@ -157,7 +159,7 @@ places:
         mistake. Its lower windows copy the projecting beam ends of Aksumite buildings, claiming the old kingdom’s
         inheritance.
       uk: >-
-        Аксум згас, але його віра посунулася на південь, у гори. Близько 1200 року цар Лалібела з династії Загве правив
+        Аксум згас, але його віра поширилася на південь, у гори. Близько 1200 року цар Лалібела з династії Загве правив
         у місті, що нині носить його ім’я. За переказом, він створив одинадцять тутешніх церков як новий Єрусалим, а
         вночі замість робітників працювали ангели. Церква Святого Георгія стоїть осторонь від інших. Каменярі висікли
         котлован близько дванадцяти метрів завглибшки, лишили посередині хрещату брилу й видовбали її зсередини, не
@@ -178,7 +180,7 @@ places:
           Традиція відносить усі церкви до одного царювання. Частина археологів виділяє кілька етапів упродовж століть і
           вважає цю церкву однією з найпізніших.
     access:
-      asOf: '2025-06'
+      asOf: '2026-08'
       note:
         en: >-
           There has been armed conflict in the Amhara region since 2023, and many governments advise against travel
@@ -233,10 +235,20 @@ places:
       level: uncertain
       note:
         en: >-
-          Who raised the stones and what the symbols mean are unknown, and the dating rests on a few excavated burials.
+          Who raised the stones and what the symbols mean are unknown. The dating rests on the excavated burials, and
+          estimates range from the 10th century to the 15th.
         uk: >-
-          Невідомо, хто поставив камені й що означають символи, а датування спирається на нечисленні розкопані
-          поховання.
+          Невідомо, хто поставив камені й що означають символи. Датування спирається на розкопані поховання, а оцінки
+          коливаються від X до XV століття.
+    access:
+      asOf: '2026-10'
+      note:
+        en: >-
+          Some governments advise against non-essential travel to Ethiopia; check current advice for the road from Addis
+          Ababa.
+        uk: >-
+          Уряди деяких країн не радять їхати до Ефіопії без нагальної потреби; перевірте чинні рекомендації щодо дороги
+          з Аддис-Абеби.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Tiya”'
@@ -251,8 +263,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Tiya_Stelae_Field%2C_ca._1300_%281%29_%2828507901994%29.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Tiya_Stelae_Field%2C_ca._1300_%281%29_%2828507901994%29.jpg?width=1280
   - id: jami-mosque-harar
-    title: { en: Jami Mosque, uk: Соборна мечеть }
-    locality: { en: Harar, uk: Харер }
+    title: { en: Jami Mosque of Harar, uk: Соборна мечеть Харера }
     date: { en: By the 16th century, uk: Не пізніше XVI ст. }
     country: ET
     kind: mosque
@@ -275,9 +286,9 @@ places:
         мечетей, а ця збирала всіх щоп’ятниці. У 1887 році Харер завоював Менелік, майбутній імператор.
     lookFor:
       en: >-
-        Pick out the two minarets above the roofs; the old neighbourhood mosques traditionally have none.
+        Pick out the two minarets above the roofs; most of the old neighbourhood mosques have none.
       uk: >-
-        Знайдіть над дахами два мінарети: старі квартальні мечеті за традицією їх не мають.
+        Знайдіть над дахами два мінарети: більшість старих квартальних мечетей їх не має.
     uncertainty:
       level: disputed
       note:
@@ -298,8 +309,8 @@ places:
         en: >-
           Non-Muslims are not normally admitted. Roads to Harar cross areas under travel warnings; check current advice.
         uk: >-
-          Немусульман усередину зазвичай не пускають. Дороги до Харера пролягають через небезпечні райони; перевірте
-          чинні рекомендації.
+          Немусульман усередину зазвичай не пускають. Дороги до Харера пролягають через райони, від поїздок до яких
+          застерігають; перевірте чинні рекомендації.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Harar Jugol, the Fortified Historic Town”'
@@ -336,9 +347,11 @@ places:
         кладовищами. Сучасна Гана, що лежить далеко на південний схід, перейняла від імперії лише назву.
     lookFor:
       en: >-
-        The excavated mosque is built of thin slabs of schist, with columns stacked from stone discs.
+        Follow the line of the broad main street to the excavated mosque, built like the houses from thin slabs of
+        schist.
       uk: >-
-        Розкопану мечеть змуровано з тонких сланцевих плит, а колони складено з кам’яних дисків.
+        Пройдіть колишньою широкою головною вулицею до розкопаної мечеті, змурованої, як і будинки, з тонких сланцевих
+        плит.
     uncertainty:
       level: disputed
       note:
@@ -463,13 +476,14 @@ places:
         Стару мечеть у XIX столітті покинули руйнуватися. Теперішню звели муляри Дженне в 1906–1907 роках, за
         французької влади.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          Central Mali is a conflict zone with a high risk of kidnapping; many governments advise against all travel.
+          Central Mali is a conflict zone with a high risk of kidnapping; many governments advise against all travel to
+          the country.
         uk: >-
-          Центр Малі є зоною бойових дій із високим ризиком викрадень; уряди багатьох країн застерігають від будь-яких
-          поїздок.
+          У центрі Малі тривають бойові дії, ризик викрадень високий; уряди багатьох держав застерігають від будь-яких
+          поїздок до цієї країни.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Old Towns of Djenné”'
@@ -501,12 +515,11 @@ places:
         the scale of a cottage. The village treasures a Quran that is said to have come down from heaven in answer to
         its imam’s prayers.
       uk: >-
-        Із Дженне мусульманські купці, яких називали вангара або діула, вели своїх віслюків на південь, до золотих
-        копалень і гаїв коли в землях аканів. Дорогою вони осідали під владою правителів, що рідко бували мусульманами,
-        служили їм писарями, лікарями й радниками, а їхні вчені навчали, що серед іновірців належить жити мирно. Цей
-        шлях позначено малими мечетями. Тутешня, у давньому королівстві Гонджа, повторює вежі й контрфорси міст на
-        Нігері в розмірі сільської хати. Село береже Коран, який, за переказом, зійшов із неба у відповідь на молитви
-        імама.
+        Із Дженне мусульманські купці, яких називали вангара або діула, вели своїх віслюків на південь, у землі аканів,
+        по золото й горіхи кола. Дорогою вони осідали під владою правителів, що рідко бували мусульманами, служили їм
+        писарями, лікарями й радниками, а їхні вчені навчали, що серед іновірців належить жити мирно. Цей шлях позначено
+        малими мечетями. Тутешня, у давньому королівстві Гонджа, повторює вежі й контрфорси міст на Нігері, хоч сама
+        завбільшки із сільську хату. Село береже Коран, який, за переказом, зійшов із неба у відповідь на молитви імама.
     lookFor:
       en: >-
         Walk round the white buttresses to find the low doors, separate ones for the chief, the men, the women and the
@@ -552,15 +565,14 @@ places:
       en: >-
         Kilwa lay about as far south as a ship from Arabia could sail and still get home on the same year’s monsoon. Its
         sultans used that position to control the gold coming up from Sofala, the port for the Zimbabwe plateau. Early
-        in the 14th century al-Hasan ibn Sulayman, who minted his own coins, enlarged the town’s flat-roofed mosque
-        several times over with a hall of domes and vaults. Ibn Battuta, visiting around 1331, thought Kilwa one of the
-        best-built towns he had seen and watched the sultan give his own clothes to a beggar. The Portuguese sacked it
-        in 1505.
+        in the 14th century al-Hasan ibn Sulayman enlarged the town’s mosque several times over; the present domed hall
+        is a rebuilding of the next century. Ibn Battuta, visiting around 1331, thought Kilwa one of the best-built
+        towns he had seen and watched the sultan give his own clothes to a beggar. The Portuguese sacked it in 1505.
       uk: >-
         Кілва лежала чи не найдалі на південь з усіх портів, звідки аравійський корабель ще встигав повернутися додому з
         мусоном того самого року. Її султани скористалися цим, щоб опанувати потік золота із Софали, морських воріт
-        Зімбабвійського плато. На початку XIV століття аль-Хасан ібн Сулейман, який карбував власну монету, у кілька
-        разів збільшив міську мечеть, додавши залу з куполами й склепіннями. Ібн Баттута, побувавши тут близько 1331
+        Зімбабвійського плато. На початку XIV століття аль-Хасан ібн Сулейман у кілька разів збільшив міську мечеть;
+        теперішня купольна зала постала під час відбудови в наступному столітті. Ібн Баттута, побувавши тут близько 1331
         року, назвав Кілву одним із найкраще збудованих міст і бачив, як султан віддав жебракові власний одяг. У 1505
         році її сплюндрували португальці.
     lookFor:
@@ -568,6 +580,13 @@ places:
         Stand among the octagonal piers and look for the coral in the stonework beneath the domes.
       uk: >-
         Станьте серед восьмигранних стовпів і роздивіться корал у муруванні під куполами.
+    access:
+      asOf: '2025-06'
+      note:
+        en: >-
+          The island is reached by boat from Kilwa Masoko; a permit and a licensed guide are required.
+        uk: >-
+          На острів дістаються човном із Кілва-Масоко; потрібні дозвіл і ліцензований гід.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ruins of Kilwa Kisiwani and Ruins of Songo Mnara”'
@@ -650,8 +669,8 @@ places:
         shown that Swahili towns grew out of African farming and fishing villages. Gedi emptied in the 17th century,
         perhaps as its wells failed.
       uk: >-
-        Жодне відоме арабське чи португальське джерело не згадує Геді напевно, і це підказує, якими звичайними були такі
-        міста на узбережжі. А проте воно мало два кільця мурів, п’ятничну мечеть, палац і будинки з колодязями та
+        У відомих арабських і португальських джерелах немає жодної певної згадки про Геді: схоже, такі міста були на
+        узбережжі звичайною річчю. А проте воно мало два кільця мурів, п’ятничну мечеть, палац і будинки з колодязями та
         вбиральнями. Джеймс Кіркман, який почав розкопки 1948 року, називав оселі за знахідками: китайськими монетами,
         венеційською намистиною, ножицями. Він вважав місто арабською колонією. Пізніші дослідження показали, що
         суахілійські міста виросли з африканських рільничих і рибальських селищ. Геді спорожніло в XVII столітті,
@@ -696,16 +715,17 @@ places:
         Islam. In 1698 the fort fell to the Omanis, invited by Swahili townsmen, after a siege of thirty-three months.
         The coast had exchanged one overlord for another. The British later used the building as a prison.
       uk: >-
-        Португальці спробували гарматами перебрати торгівлю, що трималася на довірі й родинних зв’язках. Тричі
+        Португальці спробували силою гармат заволодіти торгівлею, що трималася на кредиті й родинних зв’язках. Тричі
         сплюндрувавши Момбасу, вони, щоб утримати її, звели цей форт за проєктом італійського інженера Джованні Баттісти
         Каїраті. Безпеки це не дало. У 1631 році султан Момбаси, вихований у Гоа християнином, убив коменданта й
         повернувся до ісламу. У 1698-му, після тридцяти трьох місяців облоги, форт узяли оманці, яких покликали
         суахілійські містяни. Узбережжя змінило одного зверхника на іншого. Згодом британці влаштували тут в’язницю.
     lookFor:
       en: >-
-        Find the wall on which Portuguese soldiers or sailors drew ships, churches and fish.
+        One room displays a panel of plaster on which Portuguese sentries drew ships, fish and men in armour.
       uk: >-
-        Знайдіть стіну, на якій португальські вояки чи моряки намалювали кораблі, церкви й риб.
+        В одній із кімнат виставлено пласт тиньку, на якому португальські вартові намалювали кораблі, риб і вояків в
+        обладунках.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Fort Jesus, Mombasa”'
@@ -731,31 +751,38 @@ places:
     role:
       en: >-
         Where the Shashe joins the Limpopo, cattle-owning chiefs grew rich by sending ivory and gold to the coast in
-        return for cloth and glass beads. Around 1220 their ruler did something new in southern Africa: he moved to the
-        top of a cliff-sided hill and left his people living below. Graves opened on the summit in 1933 held thousands
-        of gold beads and a small rhinoceros of gold foil, now in Pretoria. The finds got little publicity under
-        apartheid. Mapungubwe lasted only about eighty years before power shifted north, to Great Zimbabwe.
+        return for cloth and glass beads. Around 1220 their ruler set himself apart, moving to the top of a cliff-sided
+        hill and leaving his people living below. Graves opened on the summit in 1933 held thousands of gold beads and a
+        small rhinoceros of gold foil, now in Pretoria. The finds got little publicity under apartheid. Mapungubwe
+        lasted only about eighty years before power shifted north, to Great Zimbabwe.
       uk: >-
         Там, де Шаше впадає в Лімпопо, вожді-скотарі розбагатіли, відправляючи до узбережжя слонову кістку й золото в
-        обмін на тканини та скляне намисто. Близько 1220 року їхній володар зробив те, чого на півдні Африки ще не
-        бувало: оселився на вершині стрімкого пагорба, лишивши підданих унизу. У могилах, розкритих на вершині 1933
-        року, були тисячі золотих намистин і маленький носоріг із золотої фольги, який нині зберігають у Преторії. За
-        апартеїду про знахідки говорили мало. Мапунгубве проіснувало лише близько вісімдесяти років, а тоді влада
-        перемістилася на північ, до Великого Зімбабве.
+        обмін на тканини та скляне намисто. Близько 1220 року їхній володар відокремився від підданих: оселився на
+        стрімкому пагорбі, а їх лишив унизу. У могилах, розкритих на вершині 1933 року, були тисячі золотих намистин і
+        маленький носоріг із золотої фольги, який нині зберігають у Преторії. За апартеїду про знахідки говорили мало.
+        Мапунгубве проіснувало лише близько вісімдесяти років, а тоді влада перемістилася на північ, до Великого
+        Зімбабве.
     lookFor:
       en: >-
         On the summit, look for post holes, water cisterns and a game board cut into the bare rock.
       uk: >-
         На вершині пошукайте видовбані в скелі ямки від стовпів, водозбірники та дошку для гри.
+    uncertainty:
+      level: disputed
+      note:
+        en: >-
+          Mapungubwe is often called southern Africa’s first kingdom. Some archaeologists argue that rulers lived apart
+          on Mapela Hill, in Zimbabwe, nearly two centuries earlier.
+        uk: >-
+          Мапунгубве часто називають першим королівством півдня Африки. Частина археологів доводить, що на пагорбі
+          Мапела в Зімбабве володарі жили окремо від підданих майже на два століття раніше.
     access:
       asOf: '2025-06'
       note:
         en: >-
-          The hill can be visited only on a guided tour booked with the national park. The pin marks the park, not the
-          hill itself.
+          The hill can be visited only on a guided tour booked with the national park.
         uk: >-
-          На пагорб можна потрапити лише з екскурсією, замовленою в національному парку. Позначка на мапі вказує на
-          парк, а не на сам пагорб.
+          На пагорб можна потрапити лише з екскурсією, замовленою в національному парку.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Mapungubwe Cultural Landscape”'
@@ -790,10 +817,10 @@ places:
       uk: >-
         Предки народу шона збудували цю столицю з граніту, що сам розшаровується на плити, і клали його без розчину. Мур
         Великої огорожі тягнеться приблизно на 250 метрів і сягає одинадцяти заввишки; він ховав можновладців від чужих
-        очей, а для війни майже не надавався. Усе це оплатили худоба й золото, а китайська кераміка та монета з Кілви
-        показують, куди золото йшло. Колоніальні автори наполягали на фінікійцях чи цариці Савській, хоча розкопки 1905
-        і 1929 років довели, що споруди африканські й середньовічні. У 1980 році незалежна країна взяла собі ім’я цих
-        руїн.
+        очей, а для війни майже не надавався. Кошти на будівництво давали худоба й золото, а китайська кераміка та
+        монета з Кілви показують, куди золото йшло. Колоніальні автори наполягали на фінікійцях чи цариці Савській, хоча
+        розкопки 1905 і 1929 років довели, що споруди африканські й середньовічні. У 1980 році незалежна країна взяла
+        собі ім’я цих руїн.
     lookFor:
       en: >-
         Follow the narrow passage between two high walls until it opens at the solid Conical Tower.
@@ -847,7 +874,8 @@ places:
         Бутуа, якою з Кхамі правила династія Торва. Тутешні муляри поводилися з каменем інакше. Вони оперізували пагорби
         терасами підпірних стін, а оселі знаті ставили нагорі, усім на видноті. Уламки порцеляни доби Мін і рейнської
         кераміки свідчать, що торгівля й далі сягала вглиб материка, тепер почасти через португальські руки. У 1640-х
-        роках португальський авантюрист утрутився в місцеву усобицю, а за кілька десятиліть королівство перебрали розві.
+        роках португальський авантюрист утрутився в місцеву усобицю, а за кілька десятиліть королівством заволодів народ
+        розві.
     lookFor:
       en: >-
         The long wall of the Precipice platform is decorated with a chequerboard pattern made by leaving gaps between
@@ -887,16 +915,16 @@ places:
         Buganda built in wood, reed and grass, and so shows what has vanished from many African capitals. Fed by banana
         gardens, the kingdom had straight roads, appointed governors and a fleet of war canoes on Lake Victoria. Its
         king, or kabaka, Mutesa I, who played Muslim traders off against rival Christian missionaries, built his palace
-        here in 1882. When he died two years later it became his tomb, as custom required. Three successors lie with
-        him, two of whom died in exile. A kabaka is said only to disappear, into a sacred forest that begins behind a
-        curtain of bark cloth.
+        here in 1882. Two years later it became his tomb. Custom gave each king a separate burial place, yet three
+        successors lie with him. A kabaka is said only to disappear, into a sacred forest that begins behind a curtain
+        of bark cloth.
       uk: >-
         Буганда будувала з дерева, очерету й трави, тож показує те, що зникло з багатьох африканських столиць.
         Королівство, яке годували бананові сади, мало прямі дороги, призначуваних намісників і флот бойових човнів на
-        озері Вікторія. Його король, або кабака, Мутеса I, що вміло зіштовхував мусульманських купців і
-        суперників-місіонерів, звів тут палац 1882 року. Через два роки він помер, і палац за звичаєм став гробницею.
-        Поруч лежать троє наступників, двоє з яких померли у вигнанні. Про кабаку кажуть, що він лише зникає у
-        священному лісі, який починається за завісою з лубу.
+        озері Вікторія. Його король, або кабака, Мутеса I, що вміло зіштовхував між собою мусульманських купців і
+        християнських місіонерів різних конфесій, звів тут палац 1882 року. Через два роки він помер, і палац став
+        гробницею. За звичаєм кожного короля ховали окремо, проте поруч із ним лежать троє наступників. Про кабаку
+        кажуть, що він лише зникає у священному лісі, який починається за завісою з лубу.
     lookFor:
       en: >-
         The rings of palm fronds inside the great thatched roof stand for the 52 clans of Buganda.
@@ -908,13 +936,14 @@ places:
       uk: >-
         Головна будівля згоріла в березні 2010 року. Про завершення відбудови оголосили в грудні 2025-го.
     access:
-      asOf: '2025-12'
+      asOf: '2026-10'
       note:
         en: >-
-          The rebuilt main house was awaiting the ceremonies that precede its reopening; check before visiting.
+          Ebola was reported in Uganda in 2026, and some governments advise against travel there. The rebuilt main house
+          had yet to reopen in December 2025; check before visiting.
         uk: >-
-          Відбудована головна споруда чекала на обряди, що передують відкриттю; перед відвідинами уточніть, чи вона
-          доступна.
+          У 2026 році в Уганді фіксували випадки гарячки Ебола, і уряди деяких країн застерігають від поїздок туди. У
+          грудні 2025-го відбудовану головну споруду ще не відкрили; уточніть, чи вона доступна.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Tombs of Buganda Kings at Kasubi”'
@@ -956,7 +985,7 @@ places:
       en: >-
         On nearby Igun Street, members of the hereditary casters’ guild still work by the lost-wax method.
       uk: >-
-        На сусідній вулиці Ігун майстри спадкового цеху ливарників досі працюють за восковою моделлю.
+        На сусідній вулиці Ігун майстри спадкового цеху ливарників досі відливають вироби за восковими моделями.
     reconstruction:
       en: >-
         The old palace burned in 1897. Oba Eweka II built the present, smaller one after the monarchy was restored in
@@ -964,12 +993,14 @@ places:
       uk: >-
         Старий палац згорів 1897 року. Теперішній, менший, збудував оба Евека II після відновлення монархії в 1914-му.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          This is a working royal residence, entered only by permission. Check travel advice for Edo State.
+          This is a working royal residence, entered only by permission. Several governments advise against
+          non-essential travel to Nigeria.
         uk: >-
-          Це чинна королівська резиденція, вхід лише з дозволу. Перевірте рекомендації щодо поїздок до штату Едо.
+          Це чинна королівська резиденція, вхід лише з дозволу. Уряди низки країн не радять їхати до Нігерії без
+          нагальної потреби.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Royal Palace of the Oba of Benin”'
@@ -1010,13 +1041,21 @@ places:
       uk: >-
         Вигадливі цементні святилища й постаті сучасні: приблизно від 1960 року їх створювали Сюзанна Венгер і йорубські
         митці, щоб захистити гай.
+    reconstruction:
+      en: >-
+        Decayed shrines were replaced with new designs in the 1960s and 1970s, and some of those have been rebuilt in
+        turn since 2010.
+      uk: >-
+        Занепалі святилища в 1960–1970-х роках замінили новими, іншого вигляду, а деякі з цих споруд після 2010 року
+        відбудували ще раз.
     access:
-      asOf: '2025-06'
+      asOf: '2026-10'
       note:
         en: >-
-          Kidnapping is a risk on Nigerian roads between cities; check current travel advice.
+          Several governments advise against non-essential travel to Nigeria; kidnapping is a risk on roads between
+          cities.
         uk: >-
-          На міжміських дорогах Нігерії є ризик викрадень; перевірте чинні рекомендації для мандрівників.
+          Уряди низки країн не радять їхати до Нігерії без нагальної потреби; на міжміських дорогах є ризик викрадень.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Osun-Osogbo Sacred Grove”'
@@ -1064,6 +1103,13 @@ places:
         copies.
       uk: >-
         Будівлі поетапно відбудовували після пожежі 1892 року та буревію 1984-го. Чимало рельєфів на стінах є копіями.
+    access:
+      asOf: '2023-04'
+      note:
+        en: >-
+          Work to restore five palaces and build a new museum was launched in 2023; check which parts are open.
+        uk: >-
+          У 2023 році розпочато реставрацію п’яти палаців і будівництво нового музею; уточніть, які частини відкрито.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Royal Palaces of Abomey”'
