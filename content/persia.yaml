@@ -53,7 +53,7 @@ chapters:
     title: { en: Persia after the conquests, uk: Персія після завоювань }
     summary:
       en: >-
-        Iran became Muslim and kept its own language. Its ministers and masons went on to serve Turkish sultans and
+        Iran became Muslim and kept its own language. Its ministers and masons went on to serve Turkic sultans and
         Mongol khans.
       uk: >-
         Іран став мусульманським, але зберіг свою мову. Його візири й муляри служили згодом тюркським султанам і
@@ -107,24 +107,33 @@ places:
         Persians who settled Elam’s highlands took over its scribes, its court dress and its language of administration.
       uk: >-
         Задовго до появи персів в Ірані існував Елам, то торговий партнер Вавилона, то його пострах. Еламський цар
-        Унташ-Напіріша заснував тут священне місто й присвятив храмову вежу двом богам, одному з рівнинних Суз, другому
-        з нагір’я, поєднавши так обидві половини держави. Колись вежа сягала близько п’ятдесяти метрів, удвічі більше,
-        ніж тепер. Міста так і не добудували, а в 640-х роках до н. е. край спустошили ассирійці. Перси, що осіли на
+        Унташ-Напіріша заснував тут священне місто й присвятив храмову вежу двом богам, покровителям рівнинних Суз і
+        нагір’я, поєднавши так обидві половини держави. Колись вежа сягала близько п’ятдесяти метрів, удвічі більше, ніж
+        тепер. Міста так і не добудували, а в 640-х роках до н. е. край спустошили ассирійці. Перси, що осіли на
         еламському нагір’ї, перейняли його писарів, придворний одяг і мову діловодства.
     lookFor:
       en: >-
         At regular intervals in the brick facing runs a course inscribed in cuneiform with the king’s dedication.
       uk: >-
         У цегляному облицюванні через рівні проміжки тягнуться ряди з клинописною посвятою царя.
-    access:
-      asOf: '2026-03'
+    uncertainty:
+      level: disputed
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Scholars place Untash-Napirisha’s reign either at about 1340–1300 BCE or at about 1275–1240 BCE, depending on
+          which Babylonian they take to be his father-in-law.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Правління Унташ-Напіріші датують або приблизно 1340–1300, або 1275–1240 роками до н. е., залежно від того,
+          кого з вавилонян вважають його тестем.
+    access:
+      asOf: '2026-10'
+      note:
+        en: >-
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
+        uk: >-
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Tchogha Zanbil”'
@@ -181,14 +190,14 @@ places:
           На гробниці немає давнього напису. Її ототожнення, хоч і загальновизнане, спирається на описи грецьких
           авторів.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Pasargadae”'
@@ -243,14 +252,14 @@ places:
           Багато істориків підозрює, що «самозванець» Гаумата насправді був сином Кіра Бардією, а Дарій вигадав цю
           історію, щоб приховати узурпацію.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Bisotun”'
@@ -284,9 +293,9 @@ places:
         in the Louvre.
       uk: >-
         Утвердившись на престолі, Дарій перетворив завоювання на систему провінцій, сталої данини й поштових доріг, а
-        давню столицю Еламу зробив одним із її центрів. Звідси Царська дорога вела до Сардів, за дев’яносто днів пішого
-        ходу. Закладний напис палацу читається як мапа його володінь: кедр із Лівану, золото із Сардів і Бактрії,
-        слонова кістка з Нубії та Індії, іонійські каменярі, вавилонські цеглярі. Для греків і юдеїв саме тут був осідок
+        давню столицю Еламу зробив одним із її центрів. Звідси Царська дорога вела до Сардів, куди було дев’яносто днів
+        пішки. Закладний напис палацу нагадує мапу його володінь: кедр із Лівану, золото із Сардів і Бактрії, слонова
+        кістка з Нубії та Індії, іонійські каменярі, вавилонські цеглярі. Для греків і юдеїв саме тут був осідок
         перської влади, місце дії Есхілових «Персів» і Книги Естер. Палацові лучники з полив’яної цегли нині в Луврі.
     lookFor:
       en: >-
@@ -301,14 +310,14 @@ places:
       uk: >-
         Низькі стіни, що окреслюють двори й покої, надбудовано у XX столітті за розкопаним планом.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Susa”'
@@ -341,25 +350,25 @@ places:
         at the end of a drunken party.
       uk: >-
         На батьківщині персів Дарій і його син Ксеркс збудували образ імперії, якою хотіли її бачити. На рельєфах немає
-        битв. Двадцять три посольства несуть цареві тканини й посуд, ведуть верблюдів, і кожного провідника лагідно
-        тримають за руку. Тисячі глиняних табличок, знайдених у фортечному мурі, показують будні: пайки ячменю та вина
-        для робітників із багатьох країв, з надбавкою для породіль. У 330 році до н. е. Александр спорожнив скарбницю і
-        спалив палаци: чи то зважено мстячись за спалені Афіни, чи то, за іншою античною оповіддю, наприкінці п’яного
-        бенкету.
+        битв. Двадцять три посольства несуть цареві тканини й посуд, ведуть верблюдів, а очільника кожного посольства
+        лагідно тримає за руку придворний. Тисячі глиняних табличок, знайдених у фортечному мурі, показують будні: пайки
+        ячменю та вина для робітників із багатьох країв, з надбавкою для породіль. У 330 році до н. е. Александр
+        спорожнив скарбницю і спалив палаци: чи то свідомо мстячись за спалені Афіни, чи то, за іншою античною оповіддю,
+        наприкінці п’яного бенкету.
     lookFor:
       en: >-
         On the Apadana’s eastern stairs, tell the delegations apart by their hats, shoes and animals.
       uk: >-
         На східних сходах Ападани спробуйте розрізнити посольства за шапками, взуттям і тваринами.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Persepolis”'
@@ -391,15 +400,15 @@ places:
         Darius had his tomb cut high in this cliff, with a palace front for a door and the peoples of the empire holding
         up his platform. His epitaph says that he was a friend to the right, kept his temper and was a good horseman and
         archer. Three successors copied the design. Seven centuries later the Sasanians, a new dynasty from the same
-        province, carved their own coronations and victories directly beneath, attaching themselves to predecessors of
+        province, carved their own investitures and victories directly beneath, attaching themselves to predecessors of
         whom they probably knew little. In time they too were forgotten here, and the figures were taken for the epic
         hero Rostam.
       uk: >-
         Дарій звелів висікти собі гробницю високо в цій скелі: вхід має вигляд палацового фасаду, а поміст царя тримають
         народи імперії. Епітафія каже, що він був другом правди, умів стримувати гнів, добре їздив верхи і стріляв із
         лука. Троє наступників повторили цей зразок. Через сім століть Сасаніди, нова династія з тієї самої області,
-        вирізьбили просто під гробницями власні коронації та перемоги, долучаючись до попередників, про яких, мабуть,
-        мало що знали. Згодом тут забули і їх, а в постатях стали вбачати епічного героя Рустама.
+        вирізьбили просто під гробницями сцени своєї інвеститури та перемог, долучаючись до попередників, про яких,
+        мабуть, мало що знали. Згодом тут забули і їх, а в постатях стали вбачати епічного героя Рустама.
     lookFor:
       en: >-
         Below the tomb of Darius, a Roman emperor bends his knee before the horse of Shapur I.
@@ -415,14 +424,14 @@ places:
           Написом засвідчено лише гробницю Дарія I; решту три приписують царям за непрямими ознаками. Призначення
           кам’яної вежі навпроти невідоме.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'Pleiades: A Gazetteer of Past Places, no. 922685'
@@ -450,9 +459,9 @@ places:
       uk: >-
         У грецьких наступників Александра Іран відвоювали вершники з краю степу. Парфянські царі, чиї лучники 53 року до
         н. е. знищать римське військо під Каррами, мали на своїй першій батьківщині цю обмуровану резиденцію і звали її
-        Мітрадаткерт. Те, що тут зберігали, показує двір, який почувався своїм у кількох світах. Археологи знайшли
-        мармурових богинь грецького зразка, десятки ритонів зі слонової кістки з олімпійськими богами й грифонами та
-        понад дві тисячі черепків, на яких писарі парфянською мовою обліковували привезене вино.
+        Мітрадаткерт. Тутешні скарби свідчать, що двір почувався своїм у кількох світах. Археологи знайшли мармурових
+        богинь грецького зразка, десятки ритонів зі слонової кістки з олімпійськими богами й грифонами та понад дві
+        тисячі черепків, на яких писарі парфянською мовою обліковували привезене вино.
     lookFor:
       en: >-
         In the Square Hall, look for the remains of brick piers shaped like four columns joined together.
@@ -504,14 +513,16 @@ places:
         The Sasanians overthrew the Parthians in 224 and were the first to call their state Eranshahr, the realm of the
         Iranians. Their second king, Shapur I, boasted that one Roman emperor had died fighting him, a second had paid
         ransom and a third, Valerian, had been taken alive in 260. He founded this city in the years that followed. It
-        borrows freely from the defeated, with a grid of streets and floor mosaics of dancers and musicians, probably
-        laid by craftsmen deported from Roman Syria. In the gorge next to it he had his victories carved on the rock.
+        borrows freely from the defeated, with a grid of streets and floor mosaics of dancers and musicians (now in
+        museums), probably laid by craftsmen deported from Roman Syria. In the neighbouring gorge he had his victories
+        carved on the rock.
       uk: >-
         Сасаніди повалили парфян 224 року й першими назвали свою державу Ераншахром, царством іранців. Другий їхній цар,
         Шапур I, хвалився, що один римський імператор загинув у війні з ним, другий сплатив викуп, а третього,
-        Валеріана, 260 року взято живцем. У наступні роки він заснував це місто. Воно охоче запозичує в переможених: тут
-        прямокутна сітка вулиць і підлогові мозаїки з танцівницями й музиками, викладені, імовірно, майстрами,
-        вивезеними з римської Сирії. У сусідній ущелині цар звелів вирізьбити свої перемоги на скелях.
+        Валеріана, 260 року взято живцем. У наступні роки він заснував це місто. У ньому багато запозичено в
+        переможених: прямокутну сітку вулиць і підлогові мозаїки з танцівницями й музиками, викладені, імовірно,
+        майстрами, вивезеними з римської Сирії; нині мозаїки зберігають у музеях. У сусідній ущелині цар звелів
+        вирізьбити свої перемоги на скелях.
     lookFor:
       en: >-
         Steps lead down into a sunken cube of fine masonry, with channels that brought water round its floor.
@@ -525,14 +536,14 @@ places:
         uk: >-
           Заглиблену споруду називають храмом богині вод Анахіти, але жоден напис цього не підтверджує.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Sassanid Archaeological Landscape of Fars Region”'
@@ -562,16 +573,17 @@ places:
       en: >-
         Sasanian armies were paid from the land tax, so the kings invested in water. At Shushtar the Karun, Iran’s
         largest river, was divided by weirs and an artificial channel, the Gargar, to irrigate a plain that came to be
-        known for sugar cane and orchards. The key work was a combined dam and bridge about five hundred metres long. It
-        is called Band-e Kaisar, “Caesar’s dam”, and medieval historians say that Shapur made the captive Valerian and
-        his soldiers build it. Repaired by one dynasty after another, the system was still turning millstones in the
-        20th century.
+        known for sugar cane and orchards. The key work was a combined dam and bridge about five hundred metres long.
+        Now a ruin, it is called Band-e Kaisar, “Caesar’s dam”, and medieval historians say that Shapur made the captive
+        Valerian and his soldiers build it. Repaired by one dynasty after another, the system was still turning
+        millstones in the 20th century.
       uk: >-
         Сасанідське військо утримували з поземельного податку, тож царі вкладали кошти у воду. У Шуштарі найповноводнішу
         річку Ірану Карун розділили греблями та штучним руслом Гаргар, щоб зросити рівнину, яка згодом уславилася
-        цукровою тростиною й садами. Головною спорудою була гребля-міст завдовжки близько п’ятисот метрів. Її звуть
-        Банд-е Кайсар, «Цезарева гребля», і середньовічні історики розповідають, що Шапур змусив будувати її полоненого
-        Валеріана з його вояками. Династія за династією лагодила систему, і вона крутила жорна ще у XX столітті.
+        цукровою тростиною й садами. Головною спорудою була гребля-міст завдовжки близько п’ятисот метрів. Нині це
+        руїна, яку звуть Банд-е Кайсар, «Цезарева гребля»; середньовічні історики розповідають, що Шапур змусив будувати
+        її полоненого Валеріана з його вояками. Династія за династією лагодила систему, і вона крутила жорна ще у XX
+        столітті.
     lookFor:
       en: >-
         At the mills, water bursts from tunnels cut through the cliff and falls into the Gargar below.
@@ -587,14 +599,14 @@ places:
           На участь римських полонених указують лише значно пізніші автори й характер мурування. Частини системи можуть
           бути давнішими, а млини набагато молодші.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Shushtar Historical Hydraulic System”'
@@ -627,8 +639,8 @@ places:
         sanctuary. That war exhausted both empires, and within thirty years Arab armies had brought Sasanian rule to an
         end.
       uk: >-
-        Сасанідське вчення називало царську владу й віру близнюками. Для зороастрійської держави горіли три великі
-        вогні, і той, що належав царям і воїнам, Адур-Гушнасп, зберігали тут, біля глибокого озера, яке б’є з вершини
+        Сасанідське вчення називало царську владу й віру близнюками. У зороастрійській державі горіли три великі вогні,
+        і той, що належав царям і воїнам, Адур-Гушнасп, зберігали тут, біля глибокого джерельного озера на вершині
         пагорба. Його ім’я стоїть на глиняних відбитках печаток, знайдених у руїнах. Кажуть, що після коронації царі
         приходили сюди пішки. У 620-х роках, у відповідь на сплюндрування персами Єрусалима, святиню зруйнував імператор
         Іраклій. Та війна виснажила обидві імперії, і не минуло й тридцяти років, як арабські війська поклали край владі
@@ -641,14 +653,14 @@ places:
         Цегляні опори храму вогню стоять на північ від озера; високий уламок стіни поруч увійшов згодом до монгольського
         літнього палацу.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Takht-e Soleyman”'
@@ -664,9 +676,9 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Takhte_Soleyman_%285%29.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Takhte_Soleyman_%285%29.jpg?width=1280
   - id: sarvestan-monument
-    title: { en: Sarvestan Monument, uk: Сарвестанський палац }
+    title: { en: Sarvestan Palace, uk: Сарвестанський палац }
     locality: { en: Fars, uk: Фарс }
-    date: { en: Between the 5th and 9th centuries, uk: Між V і IX ст. }
+    date: { en: c. 7th–9th centuries, uk: бл. VII–IX ст. }
     country: IR
     kind: iwan
     backdrop: desert
@@ -677,15 +689,16 @@ places:
         Alone on a plain south-east of Shiraz stands a summary of what Sasanian builders handed on. One element is the
         iwan, a vaulted hall open at one end. The other is the dome set over a square room by means of squinches, small
         arches thrown across the corners. Nearly every great Iranian mosque would be composed of these two parts. The
-        building was long shown as a hunting lodge of the 5th-century king Bahram Gur. That it can also be dated well
-        after the Arab conquest shows how little the fall of a dynasty changed the habits of masons.
+        building was long shown as a hunting lodge of the 5th-century king Bahram Gur. Radiocarbon dates from its
+        timbers point instead to the time of the Arab conquest and after, when masons went on building as they had under
+        the kings.
       uk: >-
-        На рівнині на південний схід від Шираза самотньо стоїть підсумок того, що передали нащадкам сасанідські
-        будівничі. Перший складник — айван, склепінчаста зала, відкрита з одного боку. Другий — купол, поставлений над
+        На рівнині на південний схід від Шираза самотньо стоїть споруда, у якій зібрано головне зі спадку сасанідських
+        будівничих. Перший складник — айван, склепінчаста зала, відкрита з одного боку. Другий — купол, поставлений над
         квадратним приміщенням за допомогою тромпів, малих арок, перекинутих через кути. З цих двох частин
         складатиметься майже кожна велика іранська мечеть. Будівлю довго вважали мисливським палацом царя V століття
-        Бахрама Гура. Те, що її можна датувати й часом значно пізнішим за арабське завоювання, показує, як мало падіння
-        династії змінило звички мулярів.
+        Бахрама Гура. Проте радіовуглецеві дати її деревини вказують на добу арабського завоювання й пізніші часи, коли
+        муляри й далі будували так, як за царів.
     lookFor:
       en: >-
         Stand under the broken main dome and see how the corners of the square room turn into a circle of brick.
@@ -696,19 +709,19 @@ places:
       note:
         en: >-
           Traditionally called a Sasanian palace, it has been reinterpreted as a Zoroastrian fire temple of the early
-          Islamic period. Neither date nor function is settled.
+          Islamic period. Its function is still unsettled.
         uk: >-
           Споруду традиційно називають сасанідським палацом, але тлумачать і як зороастрійський храм вогню
-          ранньоісламської доби. Ні дату, ні призначення остаточно не з’ясовано.
+          ранньоісламської доби. Її призначення остаточно не з’ясовано.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Sassanid Archaeological Landscape of Fars Region”'
@@ -761,14 +774,14 @@ places:
         Землетрус у грудні 2003 року, що забрав понад 26 тисяч життів, зруйнував більшу частину пам’ятки. Відтоді браму,
         головну вулицю й цитадель значною мірою відбудовано.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Bam and its Cultural Landscape”'
@@ -811,14 +824,14 @@ places:
       uk: >-
         Єдина оздоба вежі — два пояси цегляних літер між десятьма гострими ребрами.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Gonbad-e Qābus”'
@@ -845,8 +858,8 @@ places:
         The Seljuk Turks conquered Iran in the 11th century and left its government to Persians. The greatest of these,
         the vizier Nizam al-Mulk, wrote a manual teaching his sultan to rule like a Sasanian king. In 1086–1087 he
         inserted a huge brick dome into Isfahan’s old columned mosque; his rival Taj al-Mulk promptly built a smaller
-        and more perfect one at the other end. In the next century four iwans were raised around the court. Forms once
-        used for palaces and fire temples had become the standard plan of the Iranian mosque.
+        and finer one at the other end. In the next century four iwans were raised around the court. Forms once used for
+        palaces and fire temples had become the standard plan of the Iranian mosque.
       uk: >-
         Тюрки-сельджуки завоювали Іран в XI столітті, а врядування полишили персам. Найвидатніший із них, візир Нізам
         аль-Мульк, написав для свого султана настанову, як правити за прикладом сасанідських царів. У 1086–1087 роках
@@ -860,13 +873,13 @@ places:
       uk: >-
         У північній купольній залі простежте лінії голої цегли від підлоги до п’ятипроменевої зірки у склепінні.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          War damage to the mosque was reported in March 2026. Many governments advise against all travel to Iran.
+          UNESCO confirmed war damage to the mosque in March 2026. Many governments advise against all travel to Iran.
         uk: >-
-          У березні 2026 року повідомляли про пошкодження мечеті внаслідок війни. Уряди багатьох країн застерігають від
-          будь-яких поїздок до Ірану.
+          У березні 2026 року в ЮНЕСКО підтвердили, що мечеть пошкоджено внаслідок війни. Уряди багатьох країн
+          застерігають від будь-яких поїздок до Ірану.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Masjed-e Jāmé of Isfahan”'
@@ -882,7 +895,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Gran_Mezquita_de_Isfah%C3%A1n%2C_Isfah%C3%A1n%2C_Ir%C3%A1n%2C_2016-09-20%2C_DD_23.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Gran_Mezquita_de_Isfah%C3%A1n%2C_Isfah%C3%A1n%2C_Ir%C3%A1n%2C_2016-09-20%2C_DD_23.jpg?width=1280
   - id: alamut-castle
-    title: { en: Alamut Castle, uk: Замок Аламут }
+    title: { en: Alamut Castle, uk: Фортеця Аламут }
     locality: { en: Alborz Mountains, uk: Гори Ельбурс }
     date: { en: 1090–1256, uk: 1090–1256 }
     country: IR
@@ -901,27 +914,27 @@ places:
       uk: >-
         У 1090 році ісмаїлітський проповідник Хасан ібн Саббах заволодів цією скелею, навернувши її залогу, і тридцять
         чотири роки протистояв звідси Сельджукам. Його послідовників було замало для відкритого бою, тож вони вбивали
-        воєначальників і міністрів кинджалами, а однією з перших своїх жертв називали Нізам аль-Мулька. Лайливе
-        прізвисько секти дало Європі слово «асасин». Одурманені юнаки й сад насолод з оповіді Марко Поло — легенда; у
-        справжньому замку були цистерни, комори й бібліотека, де працював астроном Насир ад-Дін Тусі. У 1256 році Аламут
-        здався монголам.
+        воєначальників і візирів кинджалами, а однією з перших своїх жертв називали Нізам аль-Мулька. Лайливе прізвисько
+        секти дало Європі слово «асасин». Одурманені юнаки й сад насолод з оповіді Марко Поло — легенда; у справжній
+        фортеці були цистерни, комори й бібліотека, де працював астроном Насир ад-Дін Тусі. У 1256 році Аламут здався
+        монголам.
     lookFor:
       en: >-
         At the top of the steep climb, find the cisterns cut into the rock that let the garrison outlast sieges.
       uk: >-
         Здолавши крутий підйом, знайдіть висічені в скелі цистерни, завдяки яким залога витримувала облоги.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
-        citation: 'UNESCO World Heritage Centre, World Heritage List no. 1770'
+        citation: 'UNESCO World Heritage Centre, “Alamūt Castle and Related Fortifications”'
         url: https://whc.unesco.org/en/list/1770
       - kind: secondary
         citation: 'Wikipedia contributors, “Alamut Castle”'
@@ -963,18 +976,18 @@ places:
         рукопису.
     reconstruction:
       en: >-
-        The dome’s turquoise tiles were largely replaced in a restoration that began in 1969.
+        Much of the dome’s turquoise tiling is modern, laid in restorations since the 1970s.
       uk: >-
-        Бірюзові кахлі купола здебільшого замінено під час реставрації, розпочатої 1969 року.
+        Значна частина бірюзових кахлів купола сучасна: їх клали під час реставрацій, починаючи з 1970-х років.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Soltaniyeh”'
@@ -1019,14 +1032,14 @@ places:
       uk: >-
         Круглу вежу над могилою шейха вкриває слово «Аллах», багато разів викладене бірюзовою цеглою.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Sheikh Safi al-din Khānegāh and Shrine Ensemble in Ardabil”'
@@ -1069,14 +1082,13 @@ places:
       uk: >-
         У музичній залі на верхньому поверсі гіпсові склепіння прорізано нішами у формі карафок і ваз.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Blast damage around the square, including at the palace, was reported in March 2026. Many governments advise
-          against all travel to Iran.
+          War damage to the palace was reported in March 2026. Many governments advise against all travel to Iran.
         uk: >-
-          У березні 2026 року повідомляли про пошкодження від вибухів довкола площі, зокрема в палаці. Уряди багатьох
-          країн застерігають від будь-яких поїздок до Ірану.
+          У березні 2026 року повідомляли, що палац пошкоджено внаслідок війни. Уряди багатьох країн застерігають від
+          будь-яких поїздок до Ірану.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Meidan Emam, Esfahan”'
@@ -1121,14 +1133,14 @@ places:
       uk: >-
         Одразу за порталом прохід повертає приблизно на 45 градусів, від осі площі в бік Мекки.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Many governments advise against all travel to Iran because of the war that began in February 2026 and the risk
-          of arbitrary detention.
+          Many governments advise against all travel to Iran, where war broke out in February 2026 and foreigners risk
+          arbitrary detention.
         uk: >-
-          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану через війну, що почалася в лютому 2026 року,
-          і ризик свавільного затримання.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану: у лютому 2026 року там спалахнула війна, а
+          іноземцям загрожує свавільне затримання.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Meidan Emam, Esfahan”'
@@ -1156,26 +1168,25 @@ places:
         be crowned, until the monarchy itself fell in 1979.
       uk: >-
         Каджари зробили Тегеран столицею 1786 року й дбайливо відтворювали образ давньої царської влади: мармуровий трон
-        Фатх-Алі-шаха тримають різьблені постаті, як у Персеполі. Проте Кавказ вони віддали Росії, а британським ділкам
-        продавали концесії. Насер ад-Дін-шах, завзятий фотограф, який тричі об’їхав Європу, перебудував палац, додавши
-        дзеркальні зали й годинникову вежу. Через десять років після його вбивства, у 1906-му, масові протести змусили
-        його сина погодитися на парламент. Пахлаві, що змінили династію 1925 року, ще коронувалися тут, аж поки 1979-го
-        впала сама монархія.
+        Фатх-Алі-шаха тримають різьблені постаті, як у Персеполі. Проте Кавказ вони втратили у війнах із Росією, а
+        британським ділкам продавали концесії. Насер ад-Дін-шах, завзятий фотограф, який тричі об’їхав Європу,
+        перебудував палац, додавши дзеркальні зали й годинникову вежу. Через десять років після його вбивства, у
+        1906-му, масові протести змусили його сина погодитися на парламент. Пахлаві, що заступили Каджарів 1925 року, ще
+        коронувалися тут, аж поки 1979-го впала сама монархія.
     lookFor:
       en: >-
-        Among the pink and yellow flowers of the courtyard tiles, look for European landscapes and soldiers in modern
-        uniform.
+        Among the pink and yellow flowers of the courtyard tiles, look for little landscapes in the European manner.
       uk: >-
-        Серед рожевих і жовтих квітів на кахлях двору пошукайте європейські краєвиди та вояків у новочасних мундирах.
+        Серед рожевих і жовтих квітів на кахлях двору пошукайте маленькі краєвиди в європейській манері.
     access:
-      asOf: '2026-03'
+      asOf: '2026-10'
       note:
         en: >-
-          Air strikes damaged the palace’s windows, woodwork and mirrored halls at the start of the 2026 war. Many
-          governments advise against all travel to Iran.
+          An air strike nearby damaged the palace’s windows, woodwork and mirrored halls at the start of the 2026 war.
+          Many governments advise against all travel to Iran.
         uk: >-
-          На початку війни 2026 року авіаудари пошкодили вікна, дерев’яне оздоблення та дзеркальні зали палацу. Уряди
-          багатьох країн застерігають від будь-яких поїздок до Ірану.
+          На початку війни 2026 року авіаудар поблизу пошкодив вікна, дерев’яне оздоблення та дзеркальні зали палацу.
+          Уряди багатьох країн застерігають від будь-яких поїздок до Ірану.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Golestan Palace”'
