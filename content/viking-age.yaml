@@ -20,8 +20,8 @@ intro:
     імператора й нарубати лісу на Ньюфаундленді. Писали про них переважно їхні жертви або ісландці, які озиралися в
     минуле через двісті років. Власні їхні свідчення лежать у землі й викарбувані на камені: кораблі, могили, сміття з
     майстерень, короткі рунічні написи. Ця подорож зіставляє їх із сагами. Вона починається в палатах вождів, яким
-    потрібні були скарби, щоб утримати дружину, рушає по здобич на захід і схід, а повернувшись, застає три християнські
-    королівства, де вільним нападникам уже немає місця.
+    потрібні були скарби, щоб утримати при собі дружинників, рушає по здобич на захід і схід, а повернувшись, застає три
+    християнські королівства, де вільним нападникам уже немає місця.
 chapters:
   - id: halls-graves-and-runes
     title: { en: 'Halls, graves and runes', uk: 'Палати, кургани й руни' }
@@ -29,7 +29,7 @@ chapters:
       en: >-
         At home, power means feasting your followers and being seen to honour your dead. Both are expensive.
       uk: >-
-        Удома владу має той, хто частує дружину й привселюдно вшановує своїх померлих. І те, і те коштує дорого.
+        Удома владу має той, хто частує своїх воїнів й привселюдно вшановує своїх померлих. І те, і те коштує дорого.
     places: [gamla-uppsala, borg-lofoten, rok-runestone, gokstad-mound]
   - id: raiders-and-settlers-in-britain
     title: { en: Raiders and settlers in Britain, uk: Нападники й поселенці в Британії }
@@ -132,7 +132,7 @@ places:
         citation: 'Adam of Bremen, History of the Archbishops of Hamburg-Bremen, book IV'
     works: [price-2020, brink-price]
   - id: borg-lofoten
-    title: { en: Chieftain’s Hall at Borg, uk: Дім вождя в Борзі }
+    title: { en: Chieftain’s Hall at Borg, uk: Дім вождя в селі Борг }
     locality: { en: Lofoten, uk: Лофотенські острови }
     date: { en: c. 500–950, uk: бл. 500–950 }
     country: 'NO'
@@ -142,15 +142,15 @@ places:
     lng: 13.75660
     role:
       en: >-
-        A farmer’s plough led archaeologists in the 1980s to the longest Viking Age house yet found, 83 metres from end
-        to end and well north of the Arctic Circle. One roof covered living quarters, a byre and a feasting room. The
-        chieftain’s wealth came from cattle, fish and probably furs obtained from the Sámi, and he spent it on
+        A farmer’s plough led archaeologists in the 1980s to one of the longest Viking Age houses known, 83 metres from
+        end to end and well north of the Arctic Circle. One roof covered living quarters, a byre and a feasting room.
+        The chieftain’s wealth came from cattle, fish and probably furs obtained from the Sámi, and he spent it on
         impressing guests: the finds include glass vessels and Rhineland jugs decorated with tin foil. Norway had many
         such lords before it had a king. The hall was given up in the 10th century, as their independence was ending.
       uk: >-
-        У 1980-х роках фермерський плуг вивів археологів на найдовший відомий будинок доби вікінгів: 83 метри від краю
-        до краю, далеко за Полярним колом. Під одним дахом містилися житло, хлів і бенкетна зала. Багатство вождеві
-        давали худоба, риба та, ймовірно, хутро від саамів, а витрачав він його на те, щоб вражати гостей: серед
+        У 1980-х роках фермерський плуг вивів археологів на один із найдовших відомих будинків доби вікінгів: 83 метри
+        від краю до краю, далеко за Полярним колом. Під одним дахом містилися житло, хлів і бенкетна зала. Багатство
+        вождеві давали худоба, риба та, ймовірно, хутро від саамів, а витрачав він його на те, щоб вражати гостей: серед
         знахідок є скляний посуд і рейнські глеки, оздоблені олов’яною фольгою. Доки в Норвегії не було короля, таких
         володарів вона мала багато. Дім покинули в X столітті, коли їхня незалежність добігала кінця.
     lookFor:
@@ -165,8 +165,8 @@ places:
         The hall is a full-size reconstruction, opened in 1995 beside the excavated site. Its height and shingled roof
         are conjectural.
       uk: >-
-        Будинок є реконструкцією в натуральну величину, відкритою 1995 року поряд із розкопом. Його висота й ґонтовий
-        дах гіпотетичні.
+        Це реконструкція в натуральну величину, відкрита 1995 року поряд із розкопом. Висота будинку й ґонтовий дах
+        гіпотетичні.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Lofotr Viking Museum”'
@@ -187,13 +187,13 @@ places:
         and covered every side with about 760 runes, the longest such inscription on stone. After the dedication come
         riddling questions about war booty taken twelve times, twenty kings on a battlefield and a rider who died nine
         generations ago, with a stanza of verse and passages in cipher. It assumes a reader who already knows the
-        stories. Almost all that spoken learning has been lost, and the stone shows how much of it there was.
+        stories. Hardly any of them were ever written down anywhere else.
       uk: >-
         Тут скандинав ранньої доби вікінгів промовляє сам за себе. Варін поставив цей камінь у пам’ять про сина Вемода й
         укрив його з усіх боків приблизно 760 рунами; довшого рунічного напису на камені не існує. Після присвяти йдуть
         запитання-загадки про здобич, захоплену дванадцять разів, про двадцятьох конунгів на полі бою та про вершника,
         який загинув дев’ять поколінь тому, а ще віршована строфа й зашифровані рядки. Напис розрахований на читача,
-        який уже знає ці перекази. Майже всю ту усну вченість утрачено, і камінь показує, якою великою вона була.
+        який уже знає ці перекази. Майже жодного з них більше ніде не записали.
     lookFor:
       en: >-
         Look at the top and back for large crosses with small side strokes: these are runes written in a number code.
@@ -224,15 +224,15 @@ places:
     lng: 10.25313
     role:
       en: >-
-        In the winter of 1879–1880 the sons of the farmer at Gokstad dug into the “King’s Mound” and struck a ship. Blue
-        clay had preserved more than 23 metres of overlapping oak planks, with places for 32 oarsmen and shields along
-        the sides. In a timber chamber lay a powerfully built man in his forties, killed by blows to the legs,
+        In autumn 1879 two farm boys began digging into the “King’s Mound”, and in 1880 archaeologists uncovered a ship.
+        Blue clay had preserved more than 23 metres of overlapping oak planks, with places for 32 oarsmen and shields
+        along the sides. In a timber chamber lay a powerfully built man of about forty, killed in a fight and
         accompanied by twelve horses, dogs and two peacocks. Here at last was the kind of vessel that made the age
         possible, seaworthy yet shallow enough to run up a beach. In 1893 a replica sailed from Norway to America.
       uk: >-
-        Узимку 1879–1880 років сини гокстадського фермера розкопали «Королівський курган» і натрапили на корабель. Синя
-        глина зберегла понад 23 метри дубової обшивки, набраної внапуск, місця для 32 веслярів і щити вздовж бортів. У
-        дерев’яній камері лежав кремезний чоловік років сорока з лишком, який загинув від ран у ноги, а поряд були
+        Восени 1879 року двоє фермерських синів узялися копати «Королівський курган», а 1880-го археологи розчистили в
+        ньому корабель. Синя глина зберегла понад 23 метри дубової обшивки, набраної внапуск, місця для 32 веслярів і
+        щити вздовж бортів. У дерев’яній камері лежав кремезний чоловік років сорока, який загинув у бою, а поряд були
         дванадцять коней, собаки та два павичі. Так нарешті побачили судно, що уможливило всю цю добу: придатне для
         відкритого моря, але з такою малою осадкою, що могло вийти просто на берег. 1893 року його копія допливла з
         Норвегії до Америки.
@@ -245,16 +245,18 @@ places:
         ближче.
     reconstruction:
       en: >-
-        The excavated mound was built up again in the 1920s.
+        The excavated mound was built up again to its earlier shape and inaugurated in 1929.
       uk: >-
-        Розкопаний курган наново насипали в 1920-х роках.
+        Розкопаний курган насипали наново в колишніх обрисах і врочисто відкрили 1929 року.
     access:
-      asOf: '2025-06'
+      asOf: '2025-10'
       note:
         en: >-
-          The ship is kept in Oslo, where its museum closed for rebuilding in 2022; check whether it has reopened.
+          The ship is kept in Oslo, where its museum closed in 2021 and is due to reopen in 2027 as the Museum of the
+          Viking Age.
         uk: >-
-          Корабель зберігають в Осло, у музеї, який 2022 року зачинили на перебудову; перевірте, чи його вже відкрили.
+          Корабель зберігають в Осло. Тамтешній музей зачинили 2021 року й планують відкрити 2027-го як Музей доби
+          вікінгів.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Gokstad Mound”'
@@ -357,11 +359,11 @@ places:
     role:
       en: >-
         The Great Army took York in 866, and Scandinavian kings ruled it on and off until Eric Bloodaxe was expelled in
-        954. What they presided over was a boom. Digging at Coppergate in 1976–1981, archaeologists found waterlogged
-        ground that had kept wattle houses, leather shoes and some 40,000 objects. Woodturners, metalworkers and comb
-        makers lived on narrow plots whose boundaries lasted into modern times. A silk cap, a Red Sea cowrie and a
-        forged coin of Samarkand show how far their contacts ran. The excavation gave the public a new picture of
-        Vikings, as neighbours and shopkeepers.
+        954. Under them the town boomed. Digging at Coppergate in 1976–1981, archaeologists found waterlogged ground
+        that had kept wattle houses, leather shoes and some 40,000 objects. Woodturners, metalworkers and comb makers
+        lived on narrow plots whose boundaries lasted into modern times. A silk cap, a Red Sea cowrie and a forged coin
+        of Samarkand show how far their contacts ran. The excavation gave the public a new picture of Vikings, as
+        neighbours and shopkeepers.
       uk: >-
         Велике військо захопило Йорк 866 року, і скандинавські конунги з перервами правили тут, аж поки 954-го вигнали
         Ейріка Криваву Сокиру. За них місто розквітло. Розкопуючи вулицю Коппергейт у 1976–1981 роках, археологи
@@ -379,7 +381,7 @@ places:
       en: >-
         The street is a modern recreation on the excavation site, opened in 1984 and rebuilt in 2017 after a flood.
       uk: >-
-        Вулиця є сучасним відтворенням на місці розкопок; її відкрили 1984 року й оновили 2017-го після повені.
+        Вулицю відтворено на місці розкопок; її відкрили 1984 року й оновили 2017-го після повені.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Jorvik Viking Centre”'
@@ -459,7 +461,7 @@ places:
         Walk the semicircular rampart to grasp the size of the town; only a small fraction of the meadow inside has been
         excavated.
       uk: >-
-        Пройдіть півколом валу, щоб відчути розміри міста: з луки всередині розкопано лише малу частку.
+        Пройдіть півколом валу, щоб відчути розміри міста: на луці всередині розкопано лише малу частку.
     reconstruction:
       en: >-
         The seven houses and the jetty were built in 2005–2008 from excavated evidence. The rampart is original.
@@ -576,8 +578,8 @@ places:
         The hulls were reassembled from thousands of fragments after 1962, on metal frames that outline the missing
         parts. The boats in the harbour are modern replicas.
       uk: >-
-        Після 1962 року корпуси зібрали з тисяч уламків на металевих каркасах, що окреслюють утрачені частини. Судна в
-        гавані є сучасними копіями.
+        Після 1962 року корпуси зібрали з тисяч уламків на металевих каркасах, що окреслюють утрачені частини. У гавані
+        стоять сучасні копії.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Viking Ship Museum (Roskilde)”'
@@ -605,7 +607,7 @@ places:
         дехто з них, опинившись в афінській гавані, побачив триметрового античного мармурового лева й викарбував на
         ньому руни, уклавши їх у звивисті стрічки, як на поминальних каменях удома, у Швеції. 1687 року Афіни захопив
         венеційський полководець Франческо Морозіні й вивіз лева як трофей для брами Арсеналу. Що це за знаки, у Венеції
-        ніхто не розумів, доки через сто років їх упізнав шведський дипломат Юган Давид Окерблад.
+        ніхто не розумів, аж поки через сто років їх упізнав шведський дипломат Юган Давид Окерблад.
     lookFor:
       en: >-
         Find the tall seated lion to the left of the Arsenal gate and study its shoulders in slanting light for the
@@ -654,8 +656,8 @@ places:
         Along the Almannagjá gorge, look for low grassy outlines of the booths where people lodged; most date from the
         assembly’s last centuries.
       uk: >-
-        Уздовж ущелини Альманнаг’я пошукайте порослі травою обриси тимчасових жител учасників; більшість із них походить
-        з останніх століть тутешніх зборів.
+        Уздовж ущелини Альманнаг’яу пошукайте порослі травою обриси тимчасових жител учасників; більшість із них
+        походить з останніх століть тутешніх зборів.
     uncertainty:
       level: uncertain
       note:
@@ -664,7 +666,7 @@ places:
           sure. The flagpole marks the likeliest spot.
         uk: >-
           Скелею закону перестали користуватися після того, як у 1260-х роках Ісландія підкорилася Норвегії, і точне її
-          місце невідоме. Флагшток позначає найімовірніше.
+          місце невідоме. Флагшток стоїть там, де вона найімовірніше була.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Þingvellir National Park”'
@@ -700,8 +702,8 @@ places:
       uk: >-
         Вигнаний з Ісландії за вбивства, Ейрік Рудий розвідав землю на заході й, за сагами, назвав її Гренландією,
         Зеленою країною, щоб людям захотілося туди їхати. Близько 985 року він повів 25 кораблів, із яких дійшло
-        чотирнадцять, і взяв собі найкращі пасовища. Звідси його син Лейф начебто вирушив до Вінланду. Дружина Ейріка
-        Тйодгільд охрестилася, поставила церкву на тактовній відстані від дому й відмовилася ділити ложе з
+        чотирнадцять, і взяв собі найкращі пасовища. Звідси, за переказом, його син Лейф вирушив до Вінланду. Дружина
+        Ейріка Тйодгільд охрестилася, поставила церкву на тактовній відстані від дому й відмовилася ділити ложе з
         чоловіком-язичником. 1961 року будівельники натрапили тут на крихітну дернову церкву, оточену могилами приблизно
         150 перших поселенців.
     lookFor:
@@ -715,24 +717,27 @@ places:
       level: disputed
       note:
         en: >-
-          Most scholars identify Qassiarsuk with Erik’s farm, but no find proves it, and some place Brattahlíð farther
-          up the fjord.
+          Most scholars identify Qassiarsuk with Erik’s farm, but no find proves it, and a rival theory places
+          Brattahlíð at Qinngua, at the head of the fjord.
         uk: >-
-          Більшість дослідників ототожнює Кассіарсук із садибою Ейріка, проте жодна знахідка цього не доводить, і дехто
-          шукає Браттаглід далі в глибині фіорду.
+          Більшість дослідників ототожнює Кассіарсук із садибою Ейріка, проте жодна знахідка цього не доводить, а за
+          іншою гіпотезою Браттаглід лежав у Кіннгуа, в самому кінці фіорду.
     reconstruction:
       en: >-
-        The turf church and longhouse are replicas built in 2000 near the ruins.
+        The turf church and longhouse are conjectural replicas, built near the ruins for the millennium celebrations of
+        2000.
       uk: >-
-        Дернова церква й довгий дім є копіями, збудованими 2000 року поблизу руїн.
+        Дернова церква й довгий дім — гіпотетичні реконструкції, зведені поблизу руїн до ювілейних урочистостей 2000
+        року.
     access:
       asOf: '2025-06'
       note:
         en: >-
-          Qassiarsuk is reached by boat across the fjord from Narsarsuaq, mainly in summer; arrange the crossing ahead.
+          Qassiarsuk is reached by boat, mainly in summer; arrange the trip ahead. Flights are due to move in 2026 from
+          Narsarsuaq, just across the fjord, to Qaqortoq, about 60 kilometres away.
         uk: >-
-          До Кассіарсука дістаються човном через фіорд із Нарсарсуака, переважно влітку; про переправу домовляйтеся
-          заздалегідь.
+          До Кассіарсука дістаються човном, переважно влітку; домовляйтеся заздалегідь. 2026 року авіарейси мають
+          перенести з Нарсарсуака, що по той бік фіорду, до Какортока, кілометрів за шістдесят звідси.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Kujataa Greenland: Norse and Inuit Farming at the Edge of the Ice Cap”'
@@ -780,8 +785,8 @@ places:
         The standing turf buildings are replicas put up by Parks Canada in the late 20th century. The original remains
         were reburied after excavation.
       uk: >-
-        Дернові будівлі є копіями, які Служба парків Канади звела наприкінці XX століття. Справжні рештки після розкопок
-        знову засипали.
+        Дернові будівлі — це копії, які Служба парків Канади звела наприкінці XX століття. Справжні рештки після
+        розкопок знову засипали.
     access:
       asOf: '2025-06'
       note:
@@ -821,12 +826,12 @@ places:
         Greenland, and they hint at nothing wrong. Within about fifty years the farms were empty. A missionary who came
         looking for the settlers in 1721 met only Inuit.
       uk: >-
-        Гренландська колонія пережила добу вікінгів на понад три століття: тут розводили худобу, полювали на тюленів, а
-        за привізний крам платили моржевими іклами. Ця церква збереглася найкраще з усіх її будівель, гранітні стіни
-        досі стоять аж до фронтонів. 16 вересня 1408 року тут після належних оповідей повінчалися двоє ісландців,
-        Торстейн Олафссон і Сігрід Б’єрнсдоттір. Листи на підтвердження шлюбу належать до останніх писемних свідчень про
-        скандинавську Гренландію, і в них немає й натяку на біду. Років за п’ятдесят хутори спорожніли. Місіонер, який
-        1721 року приплив шукати поселенців, зустрів лише інуїтів.
+        Гренландська колонія пережила добу вікінгів більш ніж на три століття: тут розводили худобу, полювали на
+        тюленів, а за привізний крам платили моржевими іклами. Ця церква збереглася найкраще з усіх будівель колонії:
+        гранітні стіни досі стоять аж до фронтонів. 16 вересня 1408 року тут після належних оповідей повінчалися двоє
+        ісландців, Торстейн Олафссон і Сігрід Б’єрнсдоттір. Листи на підтвердження шлюбу належать до останніх писемних
+        свідчень про скандинавську Гренландію, і в них немає й натяку на біду. Років за п’ятдесят хутори спорожніли.
+        Місіонер, який 1721 року приплив шукати поселенців, зустрів лише інуїтів.
     lookFor:
       en: >-
         Look at the arched east window and at the size of the fitted stones, some weighing several tonnes.
@@ -875,15 +880,15 @@ places:
         Two generations of one family mark the turn of the age. King Gorm raised the smaller stone for his wife Thyra,
         and the two huge mounds belong to the pagan way of honouring such people. About 965 their son Harald Bluetooth,
         newly baptised, set a far larger stone between the mounds. It commemorates his parents, then announces that he
-        won all Denmark and Norway and made the Danes Christian. Conversion denied the German emperor a pretext for
-        invasion and gave Harald a new kind of authority. Even his runes run in horizontal lines, like the writing in a
-        book.
+        won all Denmark and Norway and made the Danes Christian. Conversion may have been meant to deny the German
+        emperor a pretext for invasion; it also gave Harald a new kind of authority. Even his runes run in horizontal
+        lines, like the writing in a book.
       uk: >-
         Два покоління однієї родини позначають злам доби. Менший камінь конунг Горм поставив на честь дружини Тюри, а
         два величезні кургани належать іще до язичницького звичаю вшановувати знать. Близько 965 року їхній син Гаральд
         Синьозубий, щойно охрещений, установив між курганами значно більший камінь. Напис поминає батьків, а далі
-        сповіщає, що Гаральд здобув усю Данію та Норвегію й зробив данів християнами. Хрещення позбавило німецького
-        імператора приводу для вторгнення, а Гаральдові дало владу нового ґатунку. Навіть руни в нього йдуть
+        сповіщає, що Гаральд здобув усю Данію та Норвегію й зробив данів християнами. Хрещення, можливо, мало позбавити
+        німецького імператора приводу для вторгнення, а Гаральдові дало владу нового ґатунку. Навіть руни в нього йдуть
         горизонтальними рядками, як у книжці.
     lookFor:
       en: >-
@@ -942,13 +947,22 @@ places:
         From the top of the rampart, see how the boat-shaped outlines of the halls form four perfect courtyards.
       uk: >-
         З гребеня валу подивіться, як схожі на човни обриси будинків утворюють чотири правильні двори.
+    uncertainty:
+      level: uncertain
+      note:
+        en: >-
+          No written source explains the ring fortresses. Once taken for training camps for the invasion of England,
+          they are now usually seen as bases for controlling or defending the kingdom.
+        uk: >-
+          Жодне писемне джерело не пояснює, навіщо звели круглі фортеці. Колись їх вважали вишкільними таборами для
+          вторгнення в Англію, а тепер здебільшого бачать у них опорні пункти королівської влади чи оборони.
     reconstruction:
       en: >-
-        The rampart was restored and the post holes marked in concrete after the excavations of 1934–1942. The longhouse
-        outside dates from 1942, and its outer gallery is now known to be a mistake.
+        The post holes were marked in concrete after the excavations of 1934–1942. The longhouse outside dates from
+        1942, and its outer gallery is now known to be a mistake.
       uk: >-
-        Вал відновили, а ями від стовпів позначили бетоном після розкопок 1934–1942 років. Довгий дім за валом зведено
-        1942 року; його зовнішню галерею тепер визнано помилкою.
+        Ями від стовпів позначили бетоном після розкопок 1934–1942 років. Довгий дім за валом зведено 1942 року; його
+        зовнішню галерею тепер визнано помилкою.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Viking-Age Ring Fortresses”'
@@ -997,11 +1011,11 @@ places:
       level: uncertain
       note:
         en: >-
-          The detailed accounts are sagas written up to two centuries later. The traditional date, 29 July, conflicts
+          The detailed accounts are sagas written some two centuries later. The traditional date, 29 July, conflicts
           with the eclipse they describe, which fell on 31 August.
         uk: >-
-          Докладно про битву розповідають саги, записані аж до двох століть по тому. Традиційна дата, 29 липня,
-          суперечить згаданому в них затемненню, яке сталося 31 серпня.
+          Докладно про битву розповідають саги, записані років через двісті. Традиційна дата, 29 липня, суперечить
+          згаданому в них затемненню, яке сталося 31 серпня.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Stiklestad Church”'
@@ -1022,15 +1036,15 @@ places:
         timber columns and round arches imitating the stone basilicas of Christian Europe. Into its north wall the
         carpenters fitted a doorway and planks saved from an earlier church of about 1070. On them a slender four-legged
         beast and a tangle of serpents bite one another in long, looping curves. The carving gave its name to the Urnes
-        style, the last phase of Viking art, found from Swedish runestones to Irish shrines. Sixty years on, it was
-        already an heirloom.
+        style, the last phase of Viking art, found from Swedish runestones to Irish shrines. The builders of 1130
+        already treated it as an heirloom.
       uk: >-
         Колись рід, що володів цим мисом, звів би тут бенкетну залу. Близько 1130 року він збудував церкву з дерев’яними
         колонами й півкруглими арками на взірець кам’яних базилік християнської Європи. У її північну стіну теслі
         вставили портал і дошки з попереднього храму, зведеного близько 1070 року. На них стрункий чотириногий звір і
         сплетені змії кусають одне одного, звиваючись довгими петлями. Це різьблення дало назву стилю Урнес, останньому
-        в мистецтві вікінгів; його знаходять і на шведських рунічних каменях, і на ірландських релікваріях. За шістдесят
-        років воно вже стало родовою старожитністю.
+        в мистецтві вікінгів; його знаходять і на шведських рунічних каменях, і на ірландських релікваріях. Для
+        будівничих 1130 року воно вже було родовою пам’яткою.
     lookFor:
       en: >-
         Go round to the north wall and find the standing beast at the lower left of the keyhole-shaped doorway.
