@@ -21,7 +21,7 @@ intro:
     виросла в мережу близько двохсот міст, поєднаних родинними зв’язками, спільним правом і нижньонімецькою мовою.
     Багатство їй давав простий крам: сіль, оселедці, збіжжя, віск, сукно. Ця подорож іде за вантажами від Любека вздовж
     Балтики, повз цегляні храми й східчасті фронтони, до контор у Брюгге, Лондоні та Бергені. А завершується вона появою
-    держав, досить сильних, щоб відмовити.
+    держав, досить сильних, щоб сказати купцям «ні».
 chapters:
   - id: salt-herring-and-the-cog
     title: { en: 'Salt, herring and the cog', uk: 'Сіль, оселедець і ког' }
@@ -29,7 +29,7 @@ chapters:
       en: >-
         A new port, a salt spring, a shoal of fish and a roomy ship add up to a business.
       uk: >-
-        Новий порт, соляне джерело, косяки риби й місткий корабель разом складаються в прибуткову справу.
+        Новий порт, соляне джерело, косяки риби й місткий корабель разом дають прибуткову справу.
     places: [holstentor-lubeck, st-marys-church-lubeck, luneburg-saltworks, falsterbohus, bremen-cog]
   - id: east-along-the-baltic
     title: { en: East along the Baltic, uk: На схід уздовж Балтики }
@@ -52,7 +52,7 @@ chapters:
       en: >-
         In other rulers’ cities the Hansa lives on privileges, and defends them by threatening to leave.
       uk: >-
-        У містах чужих володарів Ганза живе з привілеїв і боронить їх погрозою піти.
+        У містах чужих володарів Ганза живе з привілеїв і боронить їх погрозами виїхати.
     places: [belfry-of-bruges, steelyard-london, bryggen-bergen, house-of-perkunas-kaunas]
   - id: war-pride-and-decline
     title: { en: 'War, pride and decline', uk: 'Війна, гординя й занепад' }
@@ -82,7 +82,7 @@ bibliography:
     citation: 'David Gaimster, “A Parallel History: The Archaeology of Hanseatic Urban Culture in the Baltic c. 1200–1600”, World Archaeology 37(3) (2005)'
 places:
   - id: holstentor-lubeck
-    title: { en: Holstentor, uk: Гольштинська брама }
+    title: { en: Holstentor, uk: Гольштейнська брама }
     locality: { en: Lübeck, uk: Любек }
     date: { en: 1464–1478, uk: 1464–1478 }
     country: DE
@@ -102,8 +102,8 @@ places:
         Любек, наново заснований Генріхом Левом 1159 року, дав німецьким купцям власний порт на Балтиці. Дорога крізь цю
         браму вела до Гамбурга, кілометрів за шістдесят, і товари, перевезені нею, оминали небезпечне плавання довкола
         Ютландії. Цей короткий шлях зробив Любек осердям північної торгівлі та звичним місцем з’їздів ганзейських міст.
-        Міський будівничий Гінріх Гельмштеде дав брамі два обличчя: грубі мури з гарматними бійницями дивляться на
-        підвладний Данії Гольштейн, а ряди ошатних вікон на місто. Вона одразу почала грузнути в болоті. 1863 року її
+        Міський будівничий Гінріх Гельмштеде дав брамі два обличчя: товсті мури з гарматними бійницями дивляться на
+        підвладний Данії Гольштейн, а ряди ошатних вікон — на місто. Брама одразу почала грузнути в болоті. 1863 року її
         врятувала від знесення перевага в один голос.
     lookFor:
       en: >-
@@ -111,6 +111,13 @@ places:
       uk: >-
         Подивіться, як дві вежі хиляться одна до одної, а тоді знайдіть поруч із брамою ряд соляних комор із гострими
         фронтонами.
+    reconstruction:
+      en: >-
+        The gables are conjectural designs from the restoration completed in 1871, when much of the terracotta ornament
+        was also replaced.
+      uk: >-
+        Фронтони відтворено за здогадом під час реставрації, завершеної 1871 року; тоді ж замінили чимало теракотових
+        оздоб.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Hanseatic City of Lübeck”'
@@ -145,7 +152,7 @@ places:
       uk: >-
         Любецькі купці поставили свою парафіяльну церкву біля ратуші, на найвищому місці, і подбали, щоб вона
         перевершила єпископський собор. Вони бачили готику Франції та Фландрії, але будівельного каменю не мали, тож
-        муляри переклали її мовою цегли: склепіння сягають 38 метрів, а два шпилі 125. Рада зберігала тут грамоти, а
+        муляри переклали її мовою цегли: склепіння сягають 38 метрів, а два шпилі — 125. Рада зберігала тут грамоти, а
         товариства, що торгували з Бергеном, Новгородом і Сконе, мали власні вівтарі чи лави. Десятки храмів довкола
         Балтики взяли цю церкву за взірець, тож моряк упізнавав ганзейське місто ще з моря.
     lookFor:
@@ -160,6 +167,15 @@ places:
       uk: >-
         Церква вигоріла під час британського авіанальоту в березні 1942 року. Дахи, шпилі та пошкоджені склепіння
         відбудували в 1947–1959 роках.
+    access:
+      asOf: '2026-02'
+      note:
+        en: >-
+          The interior is being restored over several years, with a period of complete closure announced from October
+          2026; check before you go.
+        uk: >-
+          Реставрація інтер’єру триватиме кілька років, і з жовтня 2026 року церкву планують на певний час зачинити
+          повністю; уточніть перед поїздкою.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Hanseatic City of Lübeck”'
@@ -185,7 +201,7 @@ places:
         tonnes a year at their peak. The salt went north to Lübeck, from 1398 by canal. Cheaper sea salt from France
         eventually broke the trade, though boiling went on until 1980; the site is now a museum.
       uk: >-
-        Церква забороняла м’ясо приблизно третину днів на рік, а рибу без солі далеко не повезеш. Балтика для
+        Приблизно третину днів у році Церква забороняла їсти м’ясо, а рибу без солі далеко не повезеш. Балтика для
         солеваріння надто прісна, зате під Люнебургом било джерело майже насиченої ропи. Солеварня, уперше згадана 956
         року, розрослася до 54 варниць із чотирма свинцевими панвами в кожній; вогонь горів удень і вночі, і в найкращі
         часи тут добували близько 20 тисяч тонн на рік. Сіль везли на північ до Любека, від 1398 року каналом. Зрештою
@@ -228,15 +244,17 @@ places:
       uk: >-
         На цій піщаній косі сіль зустрічалася з рибою. Наприкінці кожного літа в Ересунн заходили косяки оселедця, і
         тисячі рибалок, чистильниць риби, бондарів та купців з’їжджалися на Сконський ярмарок. Ганзейські міста мали тут
-        власні ділянки з ятками й фогтом, який судив за домашнім правом. Урядники данського короля наглядали за всім із
-        цього замку й збирали мито, одне з головних джерел доходу корони. 1311 року міста зруйнували замок, а після
-        1370-го п’ятнадцять років тримали відбудований. Коли промисел перемістився в Північне море, ярмарок занепав, і
-        1596 року замок віддали на камінь.
+        власні ділянки з ятками й фогтом, який судив за правом рідного міста. Урядники данського короля наглядали за
+        всім із цього замку й збирали мито, одне з головних джерел доходу корони. 1311 року міста зруйнували замок, а
+        після 1370-го п’ятнадцять років тримали відбудований. Коли промисел перемістився в Північне море, ярмарок
+        занепав, і 1596 року замок віддали на камінь.
     lookFor:
       en: >-
-        Find the square footing of the central tower, then trace the two moats around it in the reeds and grass.
+        Find the square footing of the central tower, then trace the inner moat in the reeds; the outer one shows only
+        to the south and east.
       uk: >-
-        Знайдіть квадратний підмурок головної вежі, а тоді простежте в очереті й траві два рови довкола неї.
+        Знайдіть квадратний підмурок головної вежі, а тоді простежте в очереті внутрішній рів; зовнішній видно лише з
+        півдня та сходу.
     access:
       asOf: '2025-06'
       note:
@@ -244,8 +262,8 @@ places:
           The pin marks the low castle ruin near the shore. The large building also called Falsterbohus is a former
           hotel of 1908.
         uk: >-
-          Позначка вказує на невисокі руїни замку біля берега. Велика будівля з тією самою назвою є колишнім готелем
-          1908 року.
+          Позначка вказує на невисокі руїни замку біля берега. Велика будівля з тією самою назвою — колишній готель 1908
+          року.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Falsterbohus”'
@@ -271,14 +289,14 @@ places:
         Until dredgers struck this wreck in the Weser in 1962, the Hansa’s workhorse was known mainly from pictures on
         town seals. Tree rings show that its oak was felled in 1378. It seems to have been swept from the shipyard by a
         flood before it was finished, and never carried a cargo. About 23 metres long, flat-bottomed and high-sided,
-        with a single square sail, it could have moved some 90 tonnes with a crew of about a dozen. That ratio made it
+        with a single square sail, it could have moved 80 to 90 tonnes with a crew of about ten. That ratio made it
         profitable to ship cheap, bulky things such as grain, beer and timber across a sea.
       uk: >-
         Доки 1962 року землечерпалка не натрапила на це судно у Везері, головного трудівника Ганзи знали переважно із
         зображень на міських печатках. Річні кільця свідчать, що дуби для нього зрубали 1378 року. Схоже, повінь зірвала
         його з верфі ще недобудованим, і вантажу воно так і не возило. Завдовжки близько 23 метрів, пласкодонне, з
-        високими бортами й одним прямим вітрилом, воно могло б брати десь 90 тонн із командою в дюжину людей. За такого
-        співвідношення ставало вигідно возити морем дешевий і громіздкий крам: збіжжя, пиво, деревину.
+        високими бортами й одним прямим вітрилом, воно могло б брати 80–90 тонн, маючи лише з десяток людей команди. За
+        такого співвідношення ставало вигідно возити морем дешевий і громіздкий крам: збіжжя, пиво, деревину.
     lookFor:
       en: >-
         In the German Maritime Museum’s cog hall, compare the bottom planks, laid edge to edge, with the overlapping
@@ -286,6 +304,15 @@ places:
       uk: >-
         У залі кога в Німецькому морському музеї порівняйте дошки днища, покладені впритул, із дошками бортів, набраними
         внапуск.
+    uncertainty:
+      level: disputed
+      note:
+        en: >-
+          The wreck was named from its likeness to ships on seals. Historians disagree over whether “cog” meant this way
+          of building or any large cargo ship.
+        uk: >-
+          Судно назвали когом за схожістю із зображеннями на печатках. Історики сперечаються, чи означало це слово саме
+          таку конструкцію, чи будь-який великий вантажний корабель.
     reconstruction:
       en: >-
         The hull was reassembled from some 2,000 pieces in the 1970s, then soaked in preservative for nearly two decades
@@ -312,15 +339,16 @@ places:
         Gotland’s farmers were sailing to Novgorod long before the Germans came. In 1161 Henry the Lion confirmed a
         peace between the two groups, and the association of German merchants visiting Gotland became one of the seeds
         of the Hansa. Many settled in Visby, which for a century rivalled Lübeck and kept the treasure chest of the
-        Novgorod trading post. Furs and wax paid for more than a dozen stone churches in one small town. This one,
-        dedicated to the Trinity and known by an old Norse word for the Lord, was abandoned at the Reformation, when the
-        shrunken town had no use for so many.
+        Novgorod trading post. Furs and wax paid for more than a dozen stone churches in one small town. This one, built
+        about 1240 for a German parish and known by an old Norse word for the Lord, was abandoned at the Reformation,
+        when Visby no longer needed so many.
       uk: >-
         Готландські селяни плавали до Новгорода задовго до появи німців. 1161 року Генріх Лев затвердив мир між ними, і
         товариство німецьких купців, що відвідували Готланд, стало одним із зародків Ганзи. Багато хто осів у Вісбю, яке
         ціле століття змагалося з Любеком і зберігало скарбницю новгородської контори. На гроші від хутра й воску в
-        невеликому місті звели понад десяток мурованих храмів. Цей, присвячений Трійці й названий давньоскандинавським
-        словом, що означає «Господь», покинули за Реформації, коли змалілому місту стільки церков було вже ні до чого.
+        невеликому місті звели понад десяток мурованих храмів. Цей, зведений близько 1240 року для німецької парафії й
+        названий давньоскандинавським словом, що означає «Господь», покинули за Реформації, коли змалілому місту стільки
+        церков було вже ні до чого.
     lookFor:
       en: >-
         Look across the lane to the ruin of St Lars, a second full-sized church only a few steps away.
@@ -361,7 +389,7 @@ places:
         Єпископ Альберт заснував Ригу 1201 року разом із хрестоносцями й купцями, що припливли з Любека, на початку
         річкового шляху до Полоцька та Смоленська. Сюди посилали юнаків учитися торгівлі, і неодружені вступали до
         братства Чорноголових, емблемою якого була голова африканського святого Маврикія. Від XV століття вони винаймали
-        цей дім, уперше згаданий 1334 року, для бенкетів і карнавальних гулянь за докладним статутом. Справи трималися
+        цей дім, уперше згаданий 1334 року, для бенкетів і карнавальних гулянь за докладним статутом. Торгівля трималася
         на довірі між людьми, які разом пили. Пишний фронтон у нідерландському стилі з’явився пізніше, а братство
         залишалося тут до 1939 року.
     lookFor:
@@ -400,14 +428,13 @@ places:
     lng: 24.74550
     role:
       en: >-
-        What held the scattered towns together was law. In 1248 the Danish king granted Tallinn, then called Reval, the
-        law of Lübeck, and for centuries hard cases went by ship to Lübeck’s council on appeal. A merchant could land
-        here and know his rights. The councillors who met in this hall, given its present form in 1402–1404, were
-        German-speaking traders who chose their own successors; Estonians, a large share of the inhabitants, had no
-        seat. They grew rich on salt going east to Novgorod and furs coming back, since goods in transit had to pass
-        through local hands.
+        Law held the scattered towns together. In 1248 the Danish king granted Tallinn, then called Reval, the law of
+        Lübeck, and for centuries hard cases went by ship to Lübeck’s council on appeal. A merchant could land here and
+        know his rights. The councillors who met in this hall, given its present form in 1402–1404, were German-speaking
+        traders who chose their own successors; Estonians, a large share of the inhabitants, had no seat. They grew rich
+        on salt going east to Novgorod and furs coming back, since goods in transit had to pass through local hands.
       uk: >-
-        Розкидані міста тримало вкупі право. 1248 року данський король надав Таллінну, тодішньому Ревелю, любецьке
+        Розкидані узбережжям міста єднав закон. 1248 року данський король надав Таллінну, тодішньому Ревелю, любецьке
         право, і складні справи століттями пливли на апеляцію до любецької ради. Купець, зійшовши тут на берег, знав
         свої права. Райці, що засідали в цій ратуші, яка набула нинішнього вигляду в 1402–1404 роках, були
         німецькомовними торговцями й самі обирали собі наступників; естонці, чимала частка мешканців, місця в раді не
@@ -579,7 +606,7 @@ places:
         url: https://en.wikipedia.org/wiki/Artus_Court
     works: [dollinger-1970, harreld-2015]
   - id: belfry-of-bruges
-    title: { en: Belfry and Halls of Bruges, uk: Дзвіниця й торгові ряди Брюгге }
+    title: { en: Belfry and Halls of Bruges, uk: Белфорт і торгові ряди Брюгге }
     date: { en: 13th–15th centuries, uk: XIII–XV ст. }
     country: BE
     kind: tower
@@ -598,7 +625,7 @@ places:
         У Брюгге Північ зустрічалася із Середземномор’ям. Ганзейці привозили хутро, віск і збіжжя, а купували
         фламандське сукно в рядах під цією вежею та прянощі й шовк в італійців. Діставши в 1252–1253 роках привілеї від
         графині Маргарити, вони утворили одну з чотирьох головних контор Ганзи, хоча мешкали тут просто серед містян.
-        Найкращою їхньою зброєю було піти. 1358 року міста оголосили бойкот усій Фландрії й назвали себе в ухвалі
+        Найдужчою їхньою зброєю був від’їзд. 1358 року міста оголосили бойкот усій Фландрії й назвали себе в ухвалі
         містами Німецької Ганзи; це одна з перших згадок такої назви. За два роки Фландрія поступилася.
     lookFor:
       en: >-
@@ -644,9 +671,10 @@ places:
         торгівлю, і 1598 року Єлизавета I закрила Сталевий двір. Землю Любек, Бремен і Гамбург продали аж у 1850-х.
     lookFor:
       en: >-
-        Follow the riverside path through Steelyard Passage, under the railway, and find the commemorative plaque.
+        Follow the riverside path through Steelyard Passage, under the railway, and find the commemorative plaque just
+        outside it.
       uk: >-
-        Пройдіть набережною крізь Стіл’ярд-пасаж під залізницею і знайдіть меморіальну дошку.
+        Пройдіть набережною крізь прохід Стіл’ярд під залізницею і знайдіть біля виходу з нього меморіальну дошку.
     access:
       asOf: '2025-06'
       note:
@@ -682,7 +710,7 @@ places:
         припаси в борг під майбутній улов. Улітку тут мешкала тисяча чи й більше чоловіків, які жили за власним правом і
         не сміли одружуватися з місцевими. Учні прибували хлопчаками, терпіли жорстокі обряди посвяти й спали в холодних
         ліжках-шафах, бо вогонь дозволяли лише в окремих кухнях і залах для зібрань позаду. Із чотирьох головних контор
-        тільки ця збереглася як ціла дільниця.
+        тільки ця збереглася як цілий квартал.
     lookFor:
       en: >-
         Leave the painted fronts and go down one of the plank alleys, under the galleries and hoists, to the stone
@@ -722,11 +750,11 @@ places:
     lng: 23.88617
     role:
       en: >-
-        Besides its four great offices the Hansa kept dozens of small ones. That in Kaunas opened about 1440, once the
-        wars between Lithuania and the Teutonic Order had subsided, and lasted until the 1530s. Run mainly from Gdańsk,
-        it sent wax, furs, timber and ash down the Nemunas and brought salt back. This merchant’s house near the river
-        shows the Baltic brick style arriving with the cargoes, in a gable as elaborate as an altarpiece. Its name is a
-        19th-century fancy: a figurine found in a wall was taken for the thunder god Perkūnas.
+        Besides its four great offices the Hansa kept dozens of small ones. The one in Kaunas opened about 1440, once
+        the wars between Lithuania and the Teutonic Order had subsided, and lasted until the 1530s. Run mainly from
+        Gdańsk, it sent wax, furs, timber and ash down the Nemunas and brought salt back. This merchant’s house near the
+        river shows the Baltic brick style arriving with the cargoes, in a gable as elaborate as an altarpiece. Its name
+        is a 19th-century fancy: a figurine found in a wall was taken for the thunder god Perkūnas.
       uk: >-
         Крім чотирьох головних контор, Ганза мала десятки малих. Каунаська відкрилася близько 1440 року, коли вщухли
         війни Литви з Тевтонським орденом, і проіснувала до 1530-х. Керували нею переважно з Гданська; униз Німаном вона
@@ -821,11 +849,11 @@ places:
         них утримували цехи й купецькі родини.
     lookFor:
       en: >-
-        Find the carved panels from the pew of the Riga traders, where bearded hunters gather furs and wax in the forest
-        for a German merchant.
+        In the south ambulatory, find the carved panels from the pew of the Riga traders, where bearded hunters gather
+        furs and wild honey in the forest for a German merchant.
       uk: >-
-        Знайдіть різьблені панелі з лави купців, що торгували з Ригою: бородаті мисливці добувають у лісі хутро й віск
-        для німецького торговця.
+        У південному обході хору знайдіть різьблені панелі з лави купців, що торгували з Ригою: бородаті мисливці
+        добувають у лісі хутро й дикий мед для німецького торговця.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Historic Centres of Stralsund and Wismar”'
@@ -953,11 +981,11 @@ places:
         просто перестали з’їжджатися.
     lookFor:
       en: >-
-        On the great Mantel Tower, look for the changes from fieldstone to brick that show where successive owners built
-        higher.
+        On the great Mantel Tower, find where the stone gives way to brick: the upper storeys are credited to the
+        Lübeckers.
       uk: >-
-        На великій Мантеловій вежі пошукайте переходи від дикого каменю до цегли: так видно, де нові господарі її
-        надбудовували.
+        На великій Мантеловій вежі знайдіть межу між каменем і цеглою: горішні поверхи, як вважають, надбудували
+        любекці.
     uncertainty:
       level: disputed
       note:
