@@ -156,11 +156,11 @@ places:
         continuous worktop. It remained the school’s only building in Weimar. A right-wing government halved the budget
         the following year.
       uk: >-
-        1923 року уряд Тюрингії захотів побачити, на що йдуть його гроші, тож чотирирічний Баугауз улаштував виставку й
-        за чотири місяці звів для неї будинок. Проєкт запропонував художник Ґеорґ Мухе: маленькі кімнати довкола високої
-        вітальні, для родини без прислуги. Обставляли дім студенти. Марсель Броєр зробив меблі, Альма Бушер облаштувала
-        дитячу, а Беніта Отте й Ернст Ґебгардт спланували кухню із суцільною стільницею. Це так і залишилося єдиною
-        будівлею, яку школа звела у Веймарі. Наступного року правий уряд урізав її бюджет удвічі.
+        1923 року уряд Тюрингії захотів побачити, на що йдуть його гроші, тож Баугауз, якому минуло чотири роки,
+        улаштував виставку й за чотири місяці звів для неї будинок. Проєкт запропонував художник Георг Мухе: маленькі
+        кімнати довкола високої вітальні, для родини без прислуги. Обставляли дім студенти. Марсель Броєр зробив меблі,
+        Альма Бушер облаштувала дитячу, а Беніта Отте й Ернст Гебгардт спланували кухню із суцільною стільницею. Інших
+        будівель у Веймарі школа так і не звела. Наступного року правий уряд урізав її бюджет удвічі.
     lookFor:
       en: >-
         Stand in the living room, lit from high windows, and see how the other rooms open off it with almost no
@@ -173,8 +173,8 @@ places:
         The house is original, but most of its 1923 furnishings were lost. Many pieces on show are copies or outline
         models made for the reopening in 2019.
       uk: >-
-        Сам будинок автентичний, але більшість обстановки 1923 року втрачено. Чимало експонатів є копіями або контурними
-        макетами, виготовленими до відкриття 2019 року.
+        Сам будинок автентичний, але більшість обстановки 1923 року втрачено. Чимало експонатів — копії або контурні
+        макети, виготовлені до відкриття 2019 року.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Bauhaus and its Sites in Weimar, Dessau and Bernau”'
@@ -252,9 +252,10 @@ places:
       uk: >-
         У сосновому гаю неподалік школи місто збудувало дім для директора й три спарені будинки для викладачів. Кожну
         пару Ґропіус склав з одного плану, віддзеркаленого й повернутого на дев’яносто градусів, аби довести, що типові
-        елементи не конче нудні. Ласло Могой-Надь мешкав поруч із Ліонелем Файнінґером, Ґеорґ Мухе з Оскаром Шлеммером,
-        Василь Кандинський із Паулем Клее. Будинки знімали на кіно- й фотоплівку як рекламу сучасного побуту. Мешканці ж
-        мали власні погляди: за білими стінами Клее й Кандинський пофарбували свої кімнати в десятки кольорів.
+        елементи не конче нудні. Ласло Могой-Надь мешкав поруч із Ліонелем Файнінгером, Георг Мухе — з Оскаром
+        Шлеммером, Василь Кандинський — із Паулем Клее. Будинки знімали на кіно- й фотоплівку як рекламу сучасного
+        побуту. Мешканці ж мали власні погляди: за білими стінами Клее й Кандинський пофарбували свої кімнати в десятки
+        кольорів.
     lookFor:
       en: >-
         In Kandinsky’s living room, find the niche covered in gold leaf.
@@ -289,11 +290,11 @@ places:
         in a building of the Dutch movement De Stijl. The upper floor is a single room by day; at night, sliding panels
         divide it into bedrooms. Schröder lived here for sixty years, until her death in 1985.
       uk: >-
-        Трюс Шредер, удова з трьома дітьми, хотіла жити якомога вільніше від стін. Вона звернулася до Герріта Рітвельда,
-        мебляра, який не збудував іще жодного дому, і проєкт вони створили разом. У торці ряду темних цегляних будинків
-        постала композиція з білих і сірих площин із червоними, жовтими й синіми лініями, найповніше архітектурне
-        втілення нідерландського руху «Де Стейл». Удень горішній поверх є однією кімнатою, а на ніч розсувні панелі
-        ділять його на спальні. Шредер прожила тут шістдесят років, до самої смерті 1985 року.
+        Трюс Шредер, удова з трьома дітьми, хотіла дім, у якому було б якнайменше стін. Вона звернулася до Герріта
+        Рітвельда, мебляра, який не збудував іще жодного дому, і проєкт вони створили разом. У торці ряду темних
+        цегляних будинків постала композиція з білих і сірих площин із червоними, жовтими й синіми лініями, найповніше
+        архітектурне втілення нідерландського руху «Де Стейл». Удень горішній поверх — одна кімната, а на ніч розсувні
+        панелі ділять його на спальні. Шредер прожила тут шістдесят років, до самої смерті 1985 року.
     lookFor:
       en: >-
         Watch the upstairs corner window being opened: both leaves swing out and the corner of the room disappears.
@@ -331,15 +332,15 @@ places:
     lng: 36.22725
     role:
       en: >-
-        While western modernists were mostly building villas, Kharkiv, then capital of Soviet Ukraine, built a piece of
+        While Le Corbusier’s cities of towers stayed on paper, Kharkiv, then capital of Soviet Ukraine, built a piece of
         the future city at full size. The House of State Industry gathered the republic’s industrial trusts into three
         groups of reinforced concrete blocks, curving round a vast new square and joined by bridges high above the
         streets. Sergei Serafimov, Samuil Kravets and Mark Felger won the competition in 1925; the engineer Pavlo
         Rottert finished it in three years, largely with shovels and horse carts. In 1934 the capital moved to Kyiv, and
         by then Stalin’s regime had turned against Constructivism.
       uk: >-
-        Поки західні модерністи будували переважно вілли, Харків, тодішня столиця радянської України, звів шматок міста
-        майбутнього в натуральну величину. Будинок державної промисловості зібрав трести республіки в трьох групах
+        Поки міста хмарочосів Ле Корбюзьє лишалися на папері, Харків, тодішня столиця радянської України, звів фрагмент
+        міста майбутнього в натуральну величину. Будинок державної промисловості зібрав трести республіки в трьох групах
         залізобетонних корпусів, що дугою охоплюють величезну нову площу й сполучені переходами високо над вулицями.
         Конкурс 1925 року виграли Сергій Серафимов, Самуїл Кравець і Марк Фельгер; інженер Павло Роттерт упорався з
         будівництвом за три роки, маючи здебільшого лопати й кінні підводи. 1934 року столицю перенесли до Києва, а
@@ -351,14 +352,14 @@ places:
       uk: >-
         Пройдіть дугою майдану Свободи й простежте, як переходи, підняті на різну висоту, насуваються один на одного.
     access:
-      asOf: '2025-06'
+      asOf: '2026-01'
       note:
         en: >-
-          Kharkiv is near the front and under frequent Russian attack, a guided bomb damaged Derzhprom on 28 October
-          2024, and many governments advise against all travel.
+          Kharkiv is near the front and under frequent Russian attack, and many governments advise against all travel; a
+          guided bomb damaged Derzhprom on 28 October 2024.
         uk: >-
-          Харків розташований поблизу фронту й часто зазнає російських ударів: 28 жовтня 2024 року Держпром пошкодила
-          керована авіабомба, а уряди багатьох країн радять повністю утриматися від поїздок.
+          Харків лежить поблизу фронту й часто зазнає російських ударів, тож уряди багатьох країн радять утриматися від
+          будь-яких поїздок; 28 жовтня 2024 року Держпром пошкодила керована авіабомба.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Derzhprom”'
@@ -385,15 +386,15 @@ places:
         coffee, tea and tobacco deserved daylight, showers and a sports ground. The architects Johannes Brinkman and
         Leendert van der Vlugt, with the engineer Jan Gerko Wiebenga, carried the floors on mushroom-headed concrete
         columns so that the outer walls could be almost all glass. Raw goods went in at the top and came down a storey
-        with each stage of processing. Le Corbusier visited in 1932 and praised it warmly. Production ended in the
-        1990s, and the halls now hold offices and events.
+        with each stage of processing. Le Corbusier, who visited in 1932, thought it the finest sight the modern age had
+        to offer. Production ended in the 1990s, and the halls now hold offices and events.
       uk: >-
         Кес ван дер Леу, співвласник фірми «Ван Нелле» й переконаний теософ, вважав, що люди, які фасують каву, чай і
         тютюн, заслуговують на денне світло, душові та спортивний майданчик. Архітектори Йоганнес Брінкман і Лендерт ван
         дер Флюгт разом з інженером Яном Герко Вібенгою сперли перекриття на грибоподібні бетонні колони, тож зовнішні
         стіни стали майже цілком скляними. Сировина надходила нагору й після кожного етапу обробки спускалася на поверх
-        нижче. Ле Корбюзьє побував тут 1932 року й не шкодував похвал. Виробництво припинили в 1990-х, і тепер у цехах
-        офіси та зали для заходів.
+        нижче. Ле Корбюзьє побував тут 1932 року й назвав фабрику найпрекраснішим видовищем сучасної доби. Виробництво
+        припинили в 1990-х, і тепер у цехах офіси та зали для заходів.
     lookFor:
       en: >-
         Look up at the sloping glazed conveyor bridges, then at the round tearoom on the roof of the tobacco factory.
@@ -446,7 +447,7 @@ places:
         a button. The family had eight years here before fleeing in 1938; the Gestapo then seized the house. In 1992
         Czech and Slovak leaders met at the villa to agree the division of Czechoslovakia.
       uk: >-
-        Ґрета й Фріц Тугендгати, обоє з єврейських родин текстильних промисловців, дали Людвіґові Місу ван дер Рое змогу
+        Грета й Фріц Тугендгати, обоє з єврейських родин текстильних промисловців, дали Людвігові Місу ван дер Рое змогу
         показати, на що здатен модернізм, коли грошей майже не рахують. Завдяки сталевому каркасу головний поверх став
         єдиним плинним простором, який розділяють плита марокканського оніксу й півколо макасарського ебену. Два
         величезні вікна в сад опускаються під підлогу від натискання кнопки. Родина прожила тут вісім років і 1938-го
@@ -462,8 +463,8 @@ places:
         The large panes and most of the furniture are replicas from the restoration of 2010–2012. The ebony wall was
         rebuilt with original panels found in a university canteen.
       uk: >-
-        Великі шибки й більшість меблів є копіями, виготовленими під час реставрації 2010–2012 років. Ебенову стіну
-        відновили з використанням первісних панелей, знайдених в університетській їдальні.
+        Великі шибки й більшість меблів відтворено під час реставрації 2010–2012 років. Ебенову стіну відновили з
+        використанням первісних панелей, знайдених в університетській їдальні.
     access:
       asOf: '2025-06'
       note:
@@ -536,22 +537,30 @@ places:
         the medicine. Alvar and Aino Aalto designed this one, deep in a Finnish pine forest, for a person lying down.
         Ceilings were painted a restful shade, lamps were kept out of the patient’s sight, and washbasins were angled so
         that running water would not wake a room-mate. Long balconies faced the sun. The bent plywood armchair made for
-        the lounges is still in production. After a decade of talk about machines, Paimio began from the senses of the
-        patient.
+        the lounges is still in production. In 2026 the sanatorium joined the World Heritage List with other works by
+        the Aaltos.
       uk: >-
         До появи антибіотиків туберкульоз лікували спокоєм, сонцем і свіжим повітрям, тож ліками мала стати сама
         будівля. Алвар та Айно Аалто спроєктували цей санаторій у глибині фінського соснового лісу для людини, яка
         лежить. Стелі пофарбували в заспокійливий колір, лампи прибрали з поля зору хворого, а вмивальникам надали
         такого нахилу, щоб вода не будила сусіда. Довгі балкони звернули до сонця. Крісло з гнутої фанери, створене для
-        кімнат відпочинку, випускають досі. Після десятиліття розмов про машини в Пайміо почали з відчуттів пацієнта.
+        кімнат відпочинку, випускають досі. 2026 року санаторій разом з іншими творами Аалто внесли до Списку
+        всесвітньої спадщини.
     lookFor:
       en: >-
         Climb the main staircase, with its yellow floor and shallow steps made for people short of breath.
       uk: >-
         Підніміться головними сходами з жовтим покриттям і низькими східцями, розрахованими на людей із задишкою.
+    access:
+      asOf: '2025-06'
+      note:
+        en: >-
+          Most of the historic interiors are shown only on guided tours; book ahead.
+        uk: >-
+          Більшість історичних інтер’єрів показують лише з екскурсією; бронюйте заздалегідь.
     sources:
       - kind: secondary
-        citation: 'UNESCO World Heritage Centre, World Heritage List no. 1752'
+        citation: 'UNESCO World Heritage Centre, “Aalto Works”'
         url: https://whc.unesco.org/en/list/1752
       - kind: secondary
         citation: 'Wikipedia contributors, “Paimio Sanatorium”'
@@ -586,15 +595,6 @@ places:
         At the living-room hearth, see the natural boulder that rises through the waxed stone floor.
       uk: >-
         Біля каміна у вітальні зверніть увагу на природний валун, що проступає крізь навощену кам’яну підлогу.
-    uncertainty:
-      level: disputed
-      note:
-        en: >-
-          Apprentices recalled Wright drawing the house in about two hours while his client drove over. Their accounts
-          differ, and some historians think the design was worked out well beforehand.
-        uk: >-
-          Учні згадували, що Райт накреслив будинок години за дві, поки замовник їхав до нього. Їхні розповіді
-          різняться, і частина істориків вважає, що задум визрів значно раніше.
     access:
       asOf: '2025-06'
       note:
@@ -639,7 +639,7 @@ places:
         честь імперії, яку щойно проголосив Муссоліні; його темно-червоний фасад нагадує радіоприймач із ручками
         налаштування. Еритрейці будували це місто власними руками, а расові закони відмежовували їх у ньому від білих.
         Згодом вони зробили його своїм. Центр майже неушкодженим пережив тридцятирічну війну за незалежність, і 2017
-        року Еритрея домоглася внесення його до Списку світової спадщини.
+        року Еритрея домоглася внесення його до Списку всесвітньої спадщини.
     lookFor:
       en: >-
         From across Harnet Avenue, pick out the columns of round lamps on the façade and the name spelled vertically
@@ -698,12 +698,14 @@ places:
       uk: >-
         З берега озера подивіться, як прямокутна гральна зала сполучається з округлим скляним об’ємом танцювальної.
     access:
-      asOf: '2024-12'
+      asOf: '2026-03'
       note:
         en: >-
-          The building, now the Pampulha Art Museum, closed for restoration in 2019; check whether it has reopened.
+          The building, now the Pampulha Art Museum, has been closed since 2019. A restoration put out to tender in
+          March 2026 is expected to take more than two years.
         uk: >-
-          Будівлю, де нині Художній музей Пампульї, 2019 року зачинили на реставрацію; перевірте, чи її вже відкрили.
+          Будівля, де нині Художній музей Пампульї, зачинена з 2019 року. Реставрація, тендер на яку оголосили в березні
+          2026-го, має тривати понад два роки.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Pampulha Modern Ensemble”'
@@ -734,14 +736,14 @@ places:
         windowless floors of book stacks to work with. He designed the library with Gustavo Saavedra and Juan Martínez
         de Velasco, then covered it in some 4,000 square metres of mosaic, mostly naturally coloured stone collected
         across the country. The north wall shows the world before the conquest, the south the colonial age, and the
-        narrow ends modern Mexico and its university.
+        narrow ends the modern world and the university.
       uk: >-
-        Хуан О’Ґорман збудував чи не найсуворіші функціоналістські будинки Мексики, перш ніж дійшов висновку, що голі
+        Хуан О’Горман збудував чи не найсуворіші функціоналістські будинки Мексики, перш ніж дійшов висновку, що голі
         стіни нічого не промовляють до його співвітчизників. У новому містечку Національного автономного університету,
         розпланованому на лавовому полі, він дістав десять майже глухих поверхів книгосховища. Бібліотеку він
-        спроєктував із Ґуставо Сааведрою та Хуаном Мартінесом де Веласко, а тоді вкрив мозаїкою площею близько 4000
+        спроєктував із Густаво Сааведрою та Хуаном Мартінесом де Веласко, а тоді вкрив мозаїкою площею близько 4000
         квадратних метрів, переважно з природного кольорового каменю з усієї країни. Північна стіна показує світ до
-        конкісти, південна колоніальну добу, а торці присвячено сучасній Мексиці та її університетові.
+        конкісти, південна — колоніальну добу, а торці присвячено сучасному світові та університетові.
     lookFor:
       en: >-
         On the south wall, the two great circles that look like eyes are the universes of Ptolemy and Copernicus.
@@ -803,7 +805,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Iglesia_Atl%C3%A1ntida_Dieste_7.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Iglesia_Atl%C3%A1ntida_Dieste_7.jpg?width=1280
   - id: unite-d-habitation-marseille
-    title: { en: Unité d’Habitation, uk: Житлова одиниця }
+    title: { en: Unité d’Habitation, uk: Марсельська житлова одиниця }
     locality: { en: Marseille, uk: Марсель }
     date: { en: 1947–1952, uk: 1947–1952 }
     country: FR
@@ -821,11 +823,11 @@ places:
         amenities.
       uk: >-
         Повоєнна житлова криза у Франції нарешті принесла Ле Корбюзьє державне замовлення. Він відповів цілим містечком
-        в одному корпусі: 337 квартир для приблизно 1600 людей на масивних опорах, із крамницями посередині висоти,
-        дитячим садком і біговою доріжкою нагорі. Дворівневі помешкання зчеплені довкола внутрішніх вулиць, тож
-        більшість виходить і на пагорби, і на море. Бетон він залишив таким, яким той вийшов із дерев’яної опалубки, і
-        назвав «бетон брют»; звідси почасти й назва бруталізму. Корпус-пластину копіювали повсюди, зазвичай заощаджуючи
-        на всіх цих зручностях.
+        в одному корпусі: на масивних опорах стоять 337 квартир для приблизно 1600 людей, на середніх поверхах
+        розмістилися крамниці, а нагорі — дитячий садок і бігова доріжка. Дворівневі помешкання зчеплені довкола
+        внутрішніх вулиць, тож більшість виходить і на пагорби, і на море. Бетон він залишив таким, яким той вийшов із
+        дерев’яної опалубки, і назвав «бетон брют»; звідси почасти й назва бруталізму. Корпус-пластину копіювали
+        повсюди, зазвичай заощаджуючи на всіх цих зручностях.
     lookFor:
       en: >-
         Find the Modulor, the man with a raised arm whose proportions govern the building, cast into the concrete near
@@ -863,8 +865,8 @@ places:
         Джавахарлал Неру хотів нового міста, нічим не зобов’язаного минулому. Більшу його частину спроєктували П’єр
         Жаннере, Максвелл Фрай, Джейн Дрю та молоді індійські архітектори, а урядовий квартал Ле Корбюзьє залишив собі.
         На тлі передгір’я Гімалаїв він розставив Високий суд, Секретаріат завдовжки чверть кілометра й Асамблею із
-        залою, схожою на градирню. Від сонця й мусону захищають глибокі ґрати та дахи-парасолі. Чималу частину бетону
-        робітники винесли нагору на головах.
+        залою, схожою на градирню. Від сонця й мусону захищають глибокі сонцерізи та дахи-парасолі. Чималу частину
+        бетону робітники винесли нагору на головах.
     lookFor:
       en: >-
         Stand before the High Court’s three giant piers, painted green, yellow and red, then find the Open Hand turning
@@ -909,14 +911,15 @@ places:
         President Kubitschek promised fifty years of progress in five, and on 21 April 1960 he inaugurated a capital on
         a plateau that had been savannah four years earlier. Lúcio Costa drew the plan as two crossing axes. At the head
         of the ceremonial one Niemeyer set the Congress: twin office towers, a dome for the Senate and an open bowl for
-        the Deputies. It was the modernist city complete, zoned by function and scaled for the car. The migrant workers
-        who built it mostly ended up in satellite towns, and from 1964 it housed a military dictatorship.
+        the Deputies. Brasília was the modernist city complete, zoned by function and scaled for the car. The migrant
+        workers who built it mostly ended up in satellite towns, and from 1964 a military dictatorship ruled from the
+        new capital.
       uk: >-
         Президент Кубічек обіцяв п’ятдесят років поступу за п’ять і 21 квітня 1960 року відкрив столицю на плато, де ще
-        чотири роки тому була савана. Лусіу Коста накреслив план як дві перехрещені осі. На чолі парадної Німеєр
-        поставив Конгрес: дві офісні вежі, купол для Сенату й розкриту чашу для Палати депутатів. Це було довершене
-        модерністське місто, поділене на функціональні зони й розраховане на автомобіль. Заробітчани, які його
-        збудували, здебільшого опинилися в містах-супутниках, а від 1964 року тут урядувала військова диктатура.
+        за чотири роки до того була савана. Лусіу Коста накреслив план як дві перехрещені осі. На чолі парадної Німеєр
+        поставив Конгрес: дві офісні вежі, купол для Сенату й розкриту чашу для Палати депутатів. Бразиліа стала
+        цілісним модерністським містом, поділеним на функціональні зони й розрахованим на автомобіль. Заробітчани, які
+        його збудували, здебільшого опинилися в містах-супутниках, а від 1964 року тут урядувала військова диктатура.
     lookFor:
       en: >-
         Look at how little of the great bowl touches the flat roof it stands on.
@@ -937,7 +940,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Congresso_Nacional.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Congresso_Nacional.jpg?width=1280
   - id: brasilia-cathedral
-    title: { en: Cathedral of Brasília, uk: Кафедральний собор Бразиліа }
+    title: { en: Cathedral of Brasília, uk: Кафедральний собор у Бразиліа }
     date: { en: 1958–1970, uk: 1958–1970 }
     country: BR
     kind: modernist-shell
@@ -961,10 +964,17 @@ places:
     lookFor:
       en: >-
         As you leave the tunnel, look up at the three angels hung on cables beneath Marianne Peretti’s blue and green
-        glass, added around 1990.
+        glass, first installed around 1990.
       uk: >-
         Вийшовши з тунелю, погляньте на трьох ангелів, підвішених на тросах під синьо-зеленими вітражами Маріанни
-        Перетті, що з’явилися близько 1990 року.
+        Перетті, уперше встановленими близько 1990 року.
+    reconstruction:
+      en: >-
+        The stained glass cracked in the heat and was remade to Peretti’s design in 2009–2012, when the outer glazing
+        was also replaced. The concrete frame is original.
+      uk: >-
+        Вітражі потріскалися від спеки, і у 2009–2012 роках їх виготовили наново за малюнком Перетті; тоді ж замінили
+        зовнішнє скління. Бетонний каркас автентичний.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Brasilia”'
@@ -997,8 +1007,8 @@ places:
         projects was ebbing.
       uk: >-
         Маловідомий данець Йорн Утзон виграв конкурс 1957 року з ескізами дахів, яких ніхто не вмів збудувати. Подіум
-        усе одно почали зводити. Інженери Ове Арупа роками билися над задачею, залучивши перші комп’ютери, аж доки всі
-        оболонки вирізали з поверхні однієї уявної сфери, і ребра стало можливо відливати з однакових деталей. 1966
+        усе одно почали зводити. Інженери Ове Арупа роками шукали розв’язку, залучивши перші комп’ютери, аж доки всі
+        оболонки вирізали з поверхні однієї уявної сфери, і ребра вдалося складати з однакових відлитих деталей. 1966
         року, коли уряд штату припинив йому платити, Утзон пішов із проєкту й завершеної будівлі так і не побачив. Театр
         відкрили 1973 року, на десять років пізніше й більш ніж у чотирнадцять разів дорожче, ніж планували. Віра у
         великі проєкти модернізму тоді вже згасала.
