@@ -99,18 +99,17 @@ places:
     lng: -1.57621
     role:
       en: >-
-        The story opens in a building that is still Romanesque. Durham was begun in 1093 by a Norman bishop, William of
-        St Calais, to house the body of St Cuthbert and overawe the north of England. Most great churches then had
-        wooden ceilings. Here the masons vaulted everything in stone, on crossing ribs, and in the nave they made the
-        arches between the bays pointed. Hidden under the gallery roofs are half-arches that look very like flying
-        buttresses. By 1133 the ingredients of Gothic were together in one church, though nobody had yet thought of
-        making the walls thinner.
+        Durham is still a Romanesque building. It was begun in 1093 by a Norman bishop, William of St Calais, to house
+        the body of St Cuthbert and overawe the north of England. Most great churches then had wooden ceilings. Here the
+        masons vaulted everything in stone, on crossing ribs, and in the nave they made the arches between the bays
+        pointed. Hidden under the gallery roofs are half-arches that look very like flying buttresses. By 1133 the
+        ingredients of Gothic were together in one church, though nobody had yet thought of making the walls thinner.
       uk: >-
-        Історія починається в будівлі, яка ще належить романській добі. Собор заклав 1093 року нормандський єпископ
-        Вільгельм де Сен-Кале, щоб прихистити мощі святого Кутберта й тримати в покорі північ Англії. Більшість великих
-        храмів мала тоді дерев’яні стелі. Тут же все перекрили кам’яними склепіннями на перехресних нервюрах, а арки між
-        прогонами нави зробили стрілчастими. Під дахами галерей сховано піварки, дуже схожі на аркбутани. До 1133 року
-        складники готики зійшлися в одному храмі, хоча потоншити стіни ще нікому не спало на думку.
+        Даремський собор ще належить романській добі. Його заклав 1093 року нормандський єпископ Вільгельм де Сен-Кале,
+        щоб прихистити мощі святого Кутберта й тримати в покорі північ Англії. Більшість великих храмів мала тоді
+        дерев’яні стелі. Тут же все перекрили кам’яними склепіннями на перехресних нервюрах, а арки між прогонами нави
+        зробили стрілчастими. Під дахами галерей сховано піварки, дуже схожі на аркбутани. До 1133 року складники готики
+        зійшлися в одному храмі, хоча потоншити стіни ще нікому не спало на думку.
     lookFor:
       en: >-
         From between the nave’s huge pillars, cut with zigzags and diamonds, look up to where the arches across the
@@ -162,13 +161,14 @@ places:
         Пройдіть обхідною галереєю за вівтарем: саме вона збереглася від часів Сугерія, а високий хор над нею
         перебудовували з 1231 року.
     access:
-      asOf: '2025-06'
+      asOf: '2025-10'
       note:
         en: >-
-          The north tower and spire, dismantled in the 1840s, are being rebuilt; expect scaffolding on the west front.
+          The north tower and spire, dismantled in the 1840s, are being rebuilt; expect scaffolding on the west front
+          until about 2030.
         uk: >-
-          Триває відбудова північної вежі зі шпилем, розібраної в 1840-х роках, тож західний фасад частково закривають
-          риштування.
+          Триває відбудова північної вежі зі шпилем, розібраної в 1840-х роках, тож приблизно до 2030 року західний
+          фасад частково закриватимуть риштування.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Basilica of Saint-Denis”'
@@ -193,7 +193,7 @@ places:
       uk: >-
         Собор у Лані, на кряжі над пікардійською рівниною, показує, як перше покоління готичних майстрів випробовувало
         стиль у великому масштабі. Щоб безпечно набрати висоту, вони поставили один на одного чотири яруси: аркаду,
-        склеплену галерею, низький прохід у стіні та вікна. Фасад прорізали глибокими порталами й задумали сім веж, з
+        склепінчасту галерею, низький прохід у стіні та вікна. Фасад прорізали глибокими порталами й задумали сім веж, з
         яких звели п’ять, таких ажурних, що крізь них видно небо. У XIII столітті рисувальник Віллар де Оннекур
         замалював одну з них і зазначив, що в усіх своїх мандрах подібної не бачив. Їх наслідували аж у Бамберзі та
         Наумбурзі.
@@ -241,18 +241,18 @@ places:
       level: disputed
       note:
         en: >-
-          Scholars disagree over whether flying buttresses were planned for the choir from the start or first appeared
-          with the nave; the originals were all replaced.
+          Scholars disagree over whether flying buttresses were part of the first design or came later, with the nave or
+          in the 13th century. None of the originals survives.
         uk: >-
-          Дослідники сперечаються, чи аркбутани від початку передбачали для хору, чи вони з’явилися лише разом із навою:
-          усі первісні згодом замінили.
+          Дослідники сперечаються, чи аркбутани були в первісному задумі, чи з’явилися пізніше, разом із навою або у
+          XIII столітті. Жоден із найдавніших не зберігся.
     reconstruction:
       en: >-
         The oak roof and Viollet-le-Duc’s 1859 spire were rebuilt as copies after the fire, for the reopening in
-        December 2024. The kings on the façade and the chimeras are 19th-century.
+        December 2024. The kings on the façade, the chimeras and most of the flying buttresses are 19th-century.
       uk: >-
         Дубовий дах і шпиль Віолле-ле-Дюка 1859 року відтворили після пожежі, до відкриття в грудні 2024 року. Статуї
-        царів на фасаді й химери походять із XIX століття.
+        царів на фасаді, химери й більшість аркбутанів походять із XIX століття.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Paris, Banks of the Seine”'
@@ -284,11 +284,11 @@ places:
         would follow. Around 150 medieval windows survive, so this is the best place to see a Gothic interior by the
         light intended for it.
       uk: >-
-        У червні 1194 року пожежа знищила більшу частину старого собору. Коли його головну реліквію, покров Богородиці,
+        У червні 1194 року пожежа знищила більшу частину старого собору. Коли його головну реліквію, туніку Богородиці,
         винесли неушкодженою, духівництво оголосило, що Діва Марія бажає кращого храму, і років за тридцять вона його
         отримала. Зодчий цілком довірився аркбутанам. Він відмовився від галереї, яка підпирала стіни давніших церков, а
         горішні вікна зробив заввишки з нижню аркаду; цю триярусну схему перейняли Реймс та Ам’єн. Тут уціліло близько
-        150 середньовічних вітражів, тож ніде краще не побачити готичний інтер’єр у тому світлі, для якого його
+        150 середньовічних вітражів, тож саме тут найкраще видно готичний інтер’єр у тому світлі, для якого його
         задумали.
     lookFor:
       en: >-
@@ -377,8 +377,8 @@ places:
         bars inside one large opening. This bar tracery reached Westminster within a generation and allowed windows of
         almost any size. Four of the architects were named in a labyrinth in the floor, a sign of their rising status.
       uk: >-
-        У Реймсі помазували на царство французьких королів, зокрема 1429 року Карла VII у присутності Жанни д’Арк, і
-        собор, закладений 1211 року, убрали відповідно: тут близько 2300 різьблених постатей. Та найвпливовіша його ідея
+        У Реймсі помазували французьких королів, зокрема 1429 року Карла VII у присутності Жанни д’Арк, і собор,
+        закладений 1211 року, убрали відповідно: тут близько 2300 різьблених постатей. Та найвпливовіша його ідея
         криється у вікнах. Раніше отвори прорізали в кам’яних плитах, а тут усередині одного великого прорізу склали
         каркас із тонких вигнутих кам’яних стрижнів. Такий масверк за одне покоління дістався Вестмінстера й уможливив
         вікна майже будь-якого розміру. Імена чотирьох зодчих увічнили в лабіринті на підлозі, що свідчить про дедалі
@@ -492,7 +492,7 @@ places:
         en: >-
           The chapel stands inside the law courts: book a time slot and allow for security checks.
         uk: >-
-          Каплиця стоїть на території Палацу правосуддя: бронюйте час відвідин і зважайте на огляд при вході.
+          Каплиця стоїть на території Палацу правосуддя: бронюйте відвідини й залиште час на перевірку безпеки.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Paris, Banks of the Seine”'
@@ -556,7 +556,7 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Beauvais_Cathedral_Exterior_1%2C_Picardy%2C_France_-_Diliff.jpg?width=1280
   - id: canterbury-cathedral
     title: { en: Canterbury Cathedral, uk: Кентерберійський собор }
-    date: { en: 1175–1184, uk: 1175–1184 }
+    date: { en: 'choir, 1175–1184', uk: хор 1175–1184 }
     country: GB
     kind: gothic-church
     backdrop: hills
@@ -564,19 +564,19 @@ places:
     lng: 1.08300
     role:
       en: >-
-        Four years after Thomas Becket was murdered here in 1170, the choir burned. The monks consulted French and
-        English masons and hired William of Sens, who shipped stone from Caen and brought the new French manner with it.
-        One of the monks, Gervase, recorded the work year by year, the fullest account we have of a Gothic building
-        site. He tells how William fell fifty feet from the scaffolding, directed for a while from his bed, and went
-        home. A second William, an Englishman, finished the chapel for Becket’s shrine, where pilgrims from the whole
-        kingdom met the style.
+        The choir burned in 1174, four years after Thomas Becket was murdered in the cathedral. The monks consulted
+        French and English masons and hired William of Sens, who shipped stone from Caen and brought the new French
+        manner with it. One of the monks, Gervase, recorded the work year by year, the fullest account we have of a
+        Gothic building site. He tells how William fell fifty feet from the scaffolding, directed for a while from his
+        bed, and went home. A second William, an Englishman, finished the chapel for Becket’s shrine, where pilgrims
+        from the whole kingdom met the style.
       uk: >-
-        Через чотири роки після того, як 1170-го тут убили Томаса Бекета, хор собору згорів. Ченці порадилися з
+        1174 року, через чотири роки після вбивства Томаса Бекета в цьому соборі, згорів його хор. Ченці порадилися з
         французькими й англійськими майстрами та найняли Вільгельма із Санса, який привіз камінь із Кана, а з ним і нову
         французьку манеру. Чернець Гервасій описав роботи рік за роком, залишивши найповнішу відому розповідь про
-        готичне будівництво. Від нього знаємо, що Вільгельм упав із п’ятнадцятиметрового риштування, якийсь час керував
-        із ліжка й повернувся додому. Інший Вільгельм, англієць, завершив каплицю для раки Бекета, де новий стиль
-        побачили прочани з усього королівства.
+        готичне будівництво. Від нього знаємо, що Вільгельм упав із риштування з п’ятнадцятиметрової висоти, якийсь час
+        керував із ліжка й повернувся додому. Інший Вільгельм, англієць, завершив каплицю для раки Бекета, де новий
+        стиль побачили прочани з усього королівства.
     lookFor:
       en: >-
         Climb the steps worn by pilgrims to the Trinity Chapel, where a candle marks the site of the shrine destroyed in
@@ -620,22 +620,13 @@ places:
         того як нормандський храм розколовся, за словами хроніста, від землетрусу. Французька висота мало цікавила
         тутешніх майстрів, зате дуже цікавив візерунок: колонки з темного пурбецького мармуру, накладені одна на одну
         аркатури, нервюри, додані заради самої краси лінії. У наві вони розходяться, як пальмове листя, і сягають
-        хребта, що тягнеться вздовж усього склепіння. Звідси походить уся англійська традиція декоративних склепінь аж
-        до віялових доби Тюдорів.
+        хребта, що тягнеться вздовж усього склепіння. Звідси походить уся англійська традиція декоративних нервюр аж до
+        віялових склепінь доби Тюдорів.
     lookFor:
       en: >-
         Look up in St Hugh’s Choir at the “crazy vaults”, whose ribs are deliberately lopsided.
       uk: >-
         У хорі святого Гуго погляньте на «шалені склепіння» з навмисно несиметричними нервюрами.
-    uncertainty:
-      level: disputed
-      note:
-        en: >-
-          The central spire, which fell in 1548, is often said to have reached 160 metres, making this the world’s
-          tallest building. Some historians doubt the figure.
-        uk: >-
-          Часто пишуть, що центральний шпиль, який упав 1548 року, сягав 160 метрів і робив собор найвищою спорудою
-          світу. Частина істориків ставить це число під сумнів.
     sources:
       - kind: secondary
         citation: 'Wikipedia contributors, “Lincoln Cathedral”'
@@ -654,15 +645,15 @@ places:
         Tired of sharing a dry, windy hilltop with a royal garrison, the clergy of Old Sarum moved to the water meadows
         and started again. Salisbury was begun in 1220, the same year as Amiens, and the two show how far the countries
         had parted. The English church is long and low, with two transepts, a square east end and plain lancet windows,
-        and it stands in a lawn. Its main body took only 38 years. Early in the next century a tower and spire were
+        and it stands among lawns. Its main body took only 38 years. Early in the next century a tower and spire were
         added, reaching 123 metres and loading some 6,500 tonnes on piers never meant for them.
       uk: >-
         Духівництву Старого Сарума набридло ділити безводний вітряний пагорб із королівською залогою, тож воно
         перебралося на заплавні луки й почало все спочатку. Солсберійський собор заклали 1220 року, водночас з
         Ам’єнським, і ця пара показує, як далеко розійшлися дві країни. Англійський храм довгий і невисокий, має два
         трансепти, прямокутне східне завершення й прості ланцетні вікна, а стоїть посеред моріжка. Основний об’єм звели
-        лише за 38 років. На початку наступного століття додали вежу зі шпилем заввишки 123 метри, поклавши близько 6500
-        тонн на не розраховані на це стовпи.
+        лише за 38 років. На початку наступного століття додали вежу зі шпилем заввишки 123 метри, і на стовпи, не
+        розраховані на таку вагу, лягло близько 6500 тонн.
     lookFor:
       en: >-
         Stand at the foot of a crossing pier and sight straight up it to see the bend caused by the spire.
@@ -704,10 +695,10 @@ places:
     lookFor:
       en: >-
         Stand by the plain slab over El Cid and his wife Jimena, and look up into the glazed star of the crossing
-        lantern.
+        lantern, rebuilt after its predecessor fell in 1539.
       uk: >-
         Станьте біля простої плити над похованням Сіда та його дружини Хімени й погляньте на засклену зірку ліхтаря над
-        середохрестям.
+        середохрестям, зведеного замість попереднього, що впав 1539 року.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Burgos Cathedral”'
@@ -785,16 +776,17 @@ places:
       en: >-
         Strasbourg’s citizens defeated their bishop in battle in 1262 and soon took over his building works as well. The
         west front, begun in 1277, was designed on large sheets of parchment, some of which survive; drawings now let a
-        project outlast its author. Master Erwin and his successors strung a screen of thin pink sandstone tracery in
-        front of the wall, like the strings of a harp. The city kept building upwards until Johannes Hültz finished one
-        spire, 142 metres high, in 1439. It never got its twin. From 1647 to 1874 it was the tallest building standing.
+        project outlast its author. Master Erwin and his successors set a screen of thin pink sandstone tracery in front
+        of the wall, like the strings of a harp. The city kept building upwards until Johannes Hültz finished one spire,
+        142 metres high, in 1439. It never got its twin. From 1647 to 1874 the cathedral was the tallest building in the
+        world.
       uk: >-
         1262 року страсбурзькі містяни розбили свого єпископа в бою, а невдовзі перебрали на себе і його будівництво.
         Західний фасад, розпочатий 1277 року, проєктували на великих аркушах пергаменту, і деякі з них збереглися:
         завдяки кресленням задум тепер міг пережити автора. Майстер Ервін і його наступники натягнули перед стіною, мов
         струни арфи, тонке мереживо з рожевого пісковику. Місто будувало дедалі вище, аж поки 1439 року Йоганнес Гюльц
-        завершив один шпиль заввишки 142 метри. Пари він так і не дочекався. Від 1647 до 1874 року це була найвища
-        споруда світу.
+        завершив один шпиль заввишки 142 метри. Другого так і не звели. Від 1647 до 1874 року це була найвища споруда
+        світу.
     lookFor:
       en: >-
         Look at the west front from one side to see the gap between the tracery and the wall behind it.
@@ -921,9 +913,9 @@ places:
         1386 року Мілан заклав величезний собор на північний лад і лише потім замислився, якої він має бути висоти та чи
         встоїть. Джан Галеаццо Вісконті надав мармур із Кандольї; будівельна рада запрошувала французьких і німецьких
         знавців, сварилася з ними й відсилала додому. Протоколи збереглися, і це рідкісне свідчення того, як міркували
-        готичні майстри. 1400 року парижанин Жан Міньйо напророкував обвал і заявив міланцям, що ремесло без науки ніщо.
-        На нього майже не зважили, а собор устояв. Фасад завершили за наказом Наполеона, останні бронзові двері навісили
-        1965 року.
+        готичні майстри. 1400 року парижанин Жан Міньйо напророкував обвал і заявив міланцям, що ремесло без науки —
+        ніщо. На нього майже не зважили, а собор устояв. Фасад завершили за наказом Наполеона, останні бронзові двері
+        навісили 1965 року.
     lookFor:
       en: >-
         Go up to the roof and walk through the flying buttresses, where fresh pink blocks show how the marble is
@@ -954,16 +946,16 @@ places:
       en: >-
         Master Gerhard began Cologne in 1248 as an improved Amiens, to house the relics of the Three Kings. The choir
         was consecrated in 1322, but in the 16th century work petered out, and a wooden crane stood on the stump of the
-        south tower for some four hundred years. Then, in 1814 and 1816, the two halves of the medieval drawing for the
+        south tower for more than four centuries. Then, in 1814 and 1816, the two halves of the medieval drawing for the
         façade turned up in Darmstadt and Paris. Finishing the cathedral became a German national cause, backed by
         Prussia’s Protestant king and a lottery. In 1880 the spires reached 157 metres, briefly the tallest structure in
         the world.
       uk: >-
         Майстер Герхард заклав Кельнський собор 1248 року як удосконалений Ам’єнський, щоб зберігати в ньому мощі Трьох
         царів. Хор освятили 1322 року, але в XVI столітті роботи завмерли, і дерев’яний кран простояв на недобудованій
-        південній вежі років чотириста. А 1814 і 1816 року в Дармштадті й Парижі знайшлися дві половини середньовічного
-        креслення фасаду. Добудова стала німецькою національною справою, яку підтримали прусський король-протестант і
-        лотерея. 1880 року шпилі сягнули 157 метрів, і собор ненадовго став найвищою спорудою світу.
+        південній вежі понад чотири століття. А в 1814 і 1816 роках в Дармштадті й Парижі знайшлися дві половини
+        середньовічного креслення фасаду. Добудова стала німецькою національною справою, яку підтримали прусський
+        король-протестант і лотерея. 1880 року шпилі сягнули 157 метрів, і собор ненадовго став найвищою спорудою світу.
     lookFor:
       en: >-
         Walk from the 19th-century nave to the golden shrine in the medieval choir, and try to spot where one age gives
