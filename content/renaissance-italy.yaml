@@ -108,11 +108,11 @@ places:
         another in the eye. Some turn their backs on us, as people in a real crowd do. A century would pass before
         painters fully took up the challenge, and when they did they named Giotto as their starting point.
       uk: >-
-        Батько Енріко Скровеньї був таким горезвісним лихварем, що Данте помістив його в пеклі. Син, який жив із того
-        самого, збудував біля свого палацу каплицю й найняв Джотто розписати її всю. У майже сорока сценах із життя
-        Марії та Христа, завершених близько 1305 року, священні постаті мають об’єм, стоять на твердій землі й дивляться
-        одна одній у вічі. Дехто повернувся до нас спиною, як у справжньому натовпі. Мине століття, перш ніж малярі
-        сповна приймуть цей виклик, і тоді вони назвуть Джотто своїм початком.
+        Батько Енріко Скровеньї був таким горезвісним лихварем, що Данте помістив його в пеклі. Син, теж лихвар,
+        збудував біля свого палацу каплицю й найняв Джотто розписати її всю. У майже сорока сценах із життя Марії та
+        Христа, завершених близько 1305 року, священні постаті мають об’єм, стоять на твердій землі й дивляться одна
+        одній у вічі. Дехто повернувся до нас спиною, як у справжньому натовпі. Мине століття, перш ніж малярі сповна
+        приймуть цей виклик, і тоді вони назвуть Джотто своїм предтечею.
     lookFor:
       en: >-
         In the Kiss of Judas, follow the sweep of the yellow cloak to the two faces, motionless amid the torches and
@@ -142,7 +142,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Padova_Cappella_degli_Scrovegni_Innen_Langhaus_Ost_1.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Padova_Cappella_degli_Scrovegni_Innen_Langhaus_Ost_1.jpg?width=1280
   - id: florence-cathedral
-    title: { en: Florence Cathedral and Brunelleschi’s Dome, uk: Флорентійський собор і купол Брунеллескі }
+    title: { en: Florence Cathedral, uk: Флорентійський собор }
     date: { en: 'dome, 1420–1436', uk: купол 1420–1436 }
     country: IT
     kind: renaissance-church
@@ -161,7 +161,7 @@ places:
         1367 року Флоренція ухвалила звести купол завширшки близько 45 метрів, сподіваючись, що хтось колись вигадає, як
         це зробити. Через пів століття отвір досі зяяв, заширокий і зависокий для будь-яких дерев’яних кружал. Філіппо
         Брунеллескі, за фахом золотар, запропонував обійтися без них. Він вимурував дві оболонки, одну в одній,
-        самонесними кільцями з цегли, покладеної «ялинкою», а для матеріалів винайшов підіймач на воловій тязі. Купол
+        самонесними кільцями з цегли, покладеної «ялинкою», а для матеріалів винайшов підіймач, який крутили воли. Купол
         замкнули 1436 року. Леон Баттіста Альберті побачив у ньому доказ того, що сучасникам під силу речі, невідомі
         навіть античним майстрам.
     lookFor:
@@ -272,7 +272,7 @@ places:
         en: >-
           Entry is through the cloister, in limited timed groups; book ahead.
         uk: >-
-          Вхід через клуатр, невеликими групами у визначений час; бронюйте заздалегідь.
+          Вхід через монастирський дворик, невеликими групами у визначений час; бронюйте заздалегідь.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Historic Centre of Florence”'
@@ -296,14 +296,14 @@ places:
         chapel, and answer the sacristy Brunelleschi had built for the Medici. It is the Florentine manner at its
         purest: circles, squares and half-circles outlined in grey stone on white, with colour almost confined to glazed
         roundels from the della Robbia workshop. The rivalry did not stay architectural. In 1478 the Pazzi and their
-        allies murdered Giuliano de’ Medici during Mass in the cathedral. The family was hanged, jailed or exiled, and
-        the porch was never finished.
+        allies murdered Giuliano de’ Medici during Mass in the cathedral. The Pazzi men were hanged, jailed or exiled,
+        and the porch was never finished.
       uk: >-
         Банкір Андреа де Пацці подарував ченцям Санта-Кроче залу капітулу, яка мала бути водночас його родинною каплицею
         та відповіддю на ризницю, збудовану Брунеллескі для Медічі. Це флорентійська манера в найчистішому вигляді:
         кола, квадрати й півкола, обведені сірим каменем на білому, а колір зосереджено в полив’яних медальйонах із
         майстерні делла Роббіа. Архітектурою суперництво не обмежилося. 1478 року Пацці зі спільниками вбили Джуліано
-        Медічі під час меси в соборі. Членів родини повісили, ув’язнили або вигнали, а портик так і лишився
+        Медічі під час меси в соборі. Чоловіків із роду Пацці повісили, ув’язнили або вигнали, а портик так і лишився
         недобудованим.
     lookFor:
       en: >-
@@ -344,11 +344,12 @@ places:
         Donatello’s bronze David stood. Rich Florentines imitated it for the rest of the century. Modesty stopped at the
         door of the chapel, where in 1459 Benozzo Gozzoli painted the family riding in the glittering train of the Magi.
       uk: >-
-        Козімо Медічі правив Флоренцією, удаючи приватну особу, і його дім мав промовляти про те й про те. Переказують,
-        що проєкт Брунеллескі він відхилив, аби не будити заздрощів. Мікелоццо звів для нього будівлю, що догори стає
-        дедалі гладшою, від грубо тесаного каменю до величезного класичного карниза; у дворі з аркадами стояв бронзовий
-        «Давид» Донателло. Заможні флорентійці наслідували цей палац до кінця століття. Скромність закінчувалася на
-        порозі каплиці, де 1459 року Беноццо Гоццолі зобразив родину верхи в пишному почті волхвів.
+        Козімо Медічі правив Флоренцією, удаючи приватну особу, і його дім мав засвідчувати водночас і владу, і
+        скромність. Переказують, що проєкт Брунеллескі він відхилив, аби не будити заздрощів. Мікелоццо звів для нього
+        будівлю, що догори стає дедалі гладшою, від грубо тесаного каменю до величезного класичного карниза; у дворі з
+        аркадами стояв бронзовий «Давид» Донателло. Заможні флорентійці наслідували цей палац до кінця століття.
+        Скромність закінчувалася на порозі каплиці, де 1459 року Беноццо Гоццолі зобразив родину верхи в пишному почті
+        волхвів.
     lookFor:
       en: >-
         In the chapel’s procession, find old Cosimo on a brown mule, and behind him the painter, with his name on his
@@ -385,15 +386,15 @@ places:
         to himself and his mistress, later wife, Isotta. The scholar Leon Battista Alberti, directing largely by letter,
         wrapped the Gothic brick in white stone. He based the front on Rimini’s Arch of Augustus, the first time a Roman
         triumphal arch had served as the model for a church façade. Pope Pius II, Sigismondo’s enemy, called the place a
-        temple for demon worshippers and publicly consigned its patron to hell. The money ran out before the upper
-        storey or the planned dome.
+        temple for demon worshippers and publicly consigned its patron to hell. The money ran out with the upper storey
+        unfinished and the dome not begun.
       uk: >-
         Сіджизмондо Малатеста, володар Ріміні й найманий полководець, перетворив міську францисканську церкву на
-        пам’ятник собі та своїй коханій, а згодом дружині Ізотті. Учений Леон Баттіста Альберті, керуючи переважно
-        листами, одягнув готичну цеглу в білий камінь. За взірець він узяв тутешню арку Августа, і так римська
-        тріумфальна арка вперше стала зразком для церковного фасаду. Папа Пій II, ворог Сіджизмондо, назвав храм капищем
-        демонів, а його фундатора привселюдно прирік на пекло. Гроші скінчилися раніше, ніж дійшло до завершення
-        горішнього ярусу й до задуманого купола.
+        пам’ятник собі та своїй коханій, а згодом дружині Ізотті. Учений Леон Баттіста Альберті, керуючи роботами
+        переважно листовно, одягнув готичну цеглу в білий камінь. За взірець він узяв тутешню арку Августа, і так
+        римська тріумфальна арка вперше стала зразком для церковного фасаду. Папа Пій II, ворог Сіджизмондо, назвав храм
+        капищем демонів, а його фундатора привселюдно прирік на пекло. Коли скінчилися гроші, горішній ярус стояв
+        недобудований, а купол іще й не починали.
     lookFor:
       en: >-
         Count the Malatesta elephants inside, and the entwined letters S and I that look like a dollar sign.
@@ -412,7 +413,7 @@ places:
         url: https://en.wikipedia.org/wiki/Tempio_Malatestiano
     works: [wittkower-1949, murray-1986]
   - id: palazzo-piccolomini-pienza
-    title: { en: Palazzo Piccolomini and Piazza Pio II, uk: Палаццо Пікколоміні та площа Пія II }
+    title: { en: Palazzo Piccolomini, uk: Палаццо Пікколоміні }
     locality: { en: Pienza, uk: Пієнца }
     date: { en: 1459–1462, uk: 1459–1462 }
     country: IT
@@ -478,13 +479,13 @@ places:
         двір і фасад із двома вежками, Франческо ді Джорджо продовжив роботу, а П’єро делла Франческа малював для
         герцога. Переписувачі наповнили бібліотеку приблизно дев’ятьма сотнями рукописів. За кілька вулиць звідси
         зростав Рафаель, син придворного маляра. У цих покоях відбувається дія «Придворного» Бальдассаре Кастільйоне,
-        книжки, за якою манер Урбіно вчилася вся Європа.
+        книжки, з якої вся Європа вчилася урбінських манер.
     lookFor:
       en: >-
         In the duke’s tiny study, the half-open cupboards, books, lutes and armour are all flat pictures in inlaid wood.
       uk: >-
-        У крихітному кабінеті герцога прочинені шафи, книжки, лютні й обладунки є лише пласкими зображеннями, набраними
-        з дерева.
+        У крихітному кабінеті герцога прочинені шафи, книжки, лютні й обладунки — лише пласкі зображення, набрані з
+        дерева.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Historic Centre of Urbino”'
@@ -512,15 +513,16 @@ places:
         Squeezed between Milan and Venice, the Gonzaga of Mantua competed in prestige. Marquis Ludovico coaxed Andrea
         Mantegna into his service with a salary, lodging, grain and firewood, and the painter stayed 46 years. He spent
         nine of them on one modest room in the castle tower, the Camera degli Sposi. Its walls show the family as
-        visitors would have met them, with secretary, dwarf and dog, and its low ceiling appears to open to the sky.
-        Every later dome full of foreshortened saints descends from that joke. Around it the palace kept growing, to
-        more than 500 rooms.
+        visitors would have met them, with secretary, dwarf and dog, and its low ceiling appears to open to the sky. The
+        Baroque domes full of foreshortened saints owe much to that joke. Around it the palace kept growing, to more
+        than 500 rooms.
       uk: >-
-        Затиснуті між Міланом і Венецією, мантуанські Гонзага змагалися престижем. Маркіз Лудовіко заманив на службу
-        Андреа Мантенью платнею, житлом, зерном і дровами, і маляр залишився на 46 років. Дев’ять із них пішло на одну
-        невелику кімнату в замковій вежі, Камеру дельї Спозі. На стінах родина постає такою, якою її бачили гості, із
-        секретарем, карлицею та псом, а низька стеля ніби відкривається в небо. Від цього жарту походять усі пізніші
-        куполи зі святими в стрімких ракурсах. Палац довкола розростався й далі, до понад 500 кімнат.
+        Затиснуті між Міланом і Венецією, мантуанські Гонзага змагалися із сусідами за престиж. Маркіз Лудовіко заманив
+        на службу Андреа Мантенью платнею, житлом, зерном і дровами, і маляр залишився на 46 років. Дев’ять із них пішло
+        на одну невелику кімнату в замковій вежі, Камеру дельї Спозі. На стінах родина постає такою, якою її бачили
+        гості, із секретарем, карлицею та псом, а низька стеля ніби відкривається в небо. Цьому жартові чимало
+        завдячують барокові куполи зі святими в стрімких ракурсах. Палац довкола розростався й далі, до понад 500
+        кімнат.
     lookFor:
       en: >-
         Stand under the painted opening in the ceiling, where a heavy plant tub is balanced on a pole right above your
@@ -574,11 +576,20 @@ places:
         Альфонсо I Тіціан створив «Вакха й Аріадну». Тим часом двоє братів Альфонсо сиділи у вежі, один із них 53 роки.
     lookFor:
       en: >-
-        From the Lions’ Tower, look north along the dead-straight Corso Ercole I d’Este, then south to the medieval
-        lanes.
+        From the castle’s north gate, look along the dead-straight Corso Ercole I d’Este, the spine of the duke’s new
+        town.
       uk: >-
-        З Левової вежі погляньте на північ уздовж прямого, як струна, проспекту Ерколе I д’Есте, а тоді на південь, на
-        середньовічні вулички.
+        Від північної брами замку погляньте вздовж прямого, як струна, проспекту Ерколе I д’Есте, головної осі нового
+        герцогського міста.
+    access:
+      asOf: '2025-12'
+      note:
+        en: >-
+          Earthquake repairs lasting three to four years are due to start in 2026 and may close the museum and towers;
+          check before you go.
+        uk: >-
+          2026 року мають початися ремонтні роботи після землетрусу, розраховані на три-чотири роки; музей і вежі можуть
+          зачинити, тож уточніть перед поїздкою.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “Ferrara, City of the Renaissance, and its Po Delta”'
@@ -594,7 +605,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Ferrara%2C_Castello_Estense_%2803%29.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Ferrara%2C_Castello_Estense_%2803%29.jpg?width=1280
   - id: santa-maria-delle-grazie-milan
-    title: { en: Santa Maria delle Grazie and the Last Supper, uk: Санта-Марія-делле-Граціє і «Таємна вечеря» }
+    title: { en: Santa Maria delle Grazie, uk: Санта-Марія-делле-Граціє }
     locality: { en: Milan, uk: Мілан }
     date: { en: 1463–1498, uk: 1463–1498 }
     country: IT
@@ -605,17 +616,17 @@ places:
     role:
       en: >-
         Ludovico Sforza had taken Milan from his nephew and meant this Dominican church to be the mausoleum of his line.
-        He gave it a great domed east end, attributed to Bramante, and set Leonardo da Vinci to paint the friars’ dining
-        room. Leonardo chose the instant after Christ says that one of the twelve will betray him, and sent the shock
-        along the table. To work slowly he painted on dry plaster, and within twenty years the surface was decaying.
-        Ludovico fared no better: the French drove him out in 1499, and he died their prisoner.
+        He gave it a great domed east end, attributed to Bramante, and set Leonardo da Vinci to paint the Last Supper in
+        the friars’ dining room. Leonardo chose the instant after Christ says that one of the twelve will betray him,
+        and sent the shock along the table. To work slowly he painted on dry plaster, and within twenty years the
+        surface was decaying. Ludovico fared no better: the French drove him out in 1499, and he died their prisoner.
       uk: >-
         Лудовіко Сфорца відібрав Мілан у небожа й хотів зробити цю домініканську церкву усипальницею свого роду. Він
         прибудував до неї велику купольну вівтарну частину, яку приписують Браманте, а Леонардо да Вінчі доручив
-        розписати трапезну. Леонардо обрав мить, коли Христос щойно сказав, що один із дванадцятьох його зрадить, і
-        пустив хвилю потрясіння вздовж столу. Щоб працювати без поспіху, він малював по сухому тиньку, і вже за двадцять
-        років фарба обсипалася. Лудовіко пощастило не більше: 1499 року його вигнали французи, і він помер у їхньому
-        полоні.
+        написати в трапезній «Таємну вечерю». Леонардо обрав мить, коли Христос щойно сказав, що один із дванадцятьох
+        його зрадить, і пустив хвилю потрясіння вздовж столу. Щоб працювати без поспіху, він малював по сухому тиньку, і
+        вже за двадцять років фарба почала обсипатися. Лудовіко пощастило не більше: 1499 року його вигнали французи, і
+        він помер у їхньому полоні.
     lookFor:
       en: >-
         Find Judas, on the same side of the table as the others, drawing back into shadow with a purse in his fist.
@@ -690,7 +701,7 @@ places:
           ближче до 1510-го.
     sources:
       - kind: secondary
-        citation: 'UNESCO World Heritage Centre, World Heritage List no. 91'
+        citation: 'UNESCO World Heritage Centre, “Historic Centre of Rome, the Properties of the Holy See in that City Enjoying Extraterritorial Rights and San Paolo Fuori le Mura”'
         url: https://whc.unesco.org/en/list/91
       - kind: secondary
         citation: 'Wikipedia contributors, “Tempietto del Bramante”'
@@ -717,9 +728,9 @@ places:
         В одній залі зійшлися три етапи Відродження. 1481 року Сикст IV запросив Боттічеллі, Перуджино й Гірландайо
         розписати стіни врівноваженими оповідними сценами. 1508-го його небіж Юлій II доручив стелю Мікеланджело, який
         відмагався, бо вважав себе скульптором, а потім чотири роки простояв на риштуванні й написав близько трьохсот
-        постатей. На сьомому десятку він повернувся створити «Страшний суд» у місті, яке пережило погром, для Церкви,
-        яку розколов Лютер. Колишньої певності вже не було, і невдовзі після смерті майстра його колегу найняли прикрити
-        оголені тіла драпуванням.
+        постатей. На сьомому десятку він повернувся створити «Страшний суд» у місті, яке пережило пограбування, для
+        Церкви, яку розколов Лютер. Колишньої впевненості вже не було, і невдовзі після смерті майстра його колегу
+        найняли прикрити оголені тіла драпуванням.
     lookFor:
       en: >-
         Follow the ceiling from Noah towards the altar and see the figures grow larger and simpler as Michelangelo
@@ -812,9 +823,9 @@ places:
         waterworks of their own.
       uk: >-
         Кардинал Іпполіто д’Есте, син Лукреції Борджа, не раз намагався стати папою, а мусив удовольнитися посадою
-        губернатора Тіволі. Щоб утішитися, він розчистив під сад цілу міську дільницю. Його антиквар Пірро Лігоріо, який
-        саме викопував статуї на сусідній віллі Адріана, розбив схил на тераси, а інженери проклали під будинками тунель
-        до річки Аньєне. Сотні струменів били самопливом; один фонтан грав на органі, а в іншому бронзові пташки
+        губернатора Тіволі. Щоб утішитися, він розчистив під сад цілий міський квартал. Його антиквар Пірро Лігоріо,
+        який саме викопував статуї на сусідній віллі Адріана, розбив схил на тераси, а інженери проклали під будинками
+        тунель до річки Аньєне. Сотні струменів били самопливом; один фонтан грав на органі, а в іншому бронзові пташки
         співали, доки не з’являлася сова. Володарі з усієї Європи просили надіслати малюнки й замовляли власні водограї.
     lookFor:
       en: >-
@@ -850,13 +861,13 @@ places:
         war, had the boulders in a wood below his castle carved where they lay. There is no axis and no obvious order. A
         giant tears an opponent in two, a war elephant seizes a soldier, a tortoise carries a woman on its back, and a
         house leans on purpose. Inscriptions tease the visitor, asking whether it was all made for deceit or for art.
-        Two centuries of striving for harmony had produced an audience that enjoyed seeing it upset.
+        Forgotten after Orsini’s death in 1585, the wood later found an admirer in Salvador Dalí.
       uk: >-
         Поки кардинали розплановували сади з лінійкою та циркулем, Вічіно Орсіні, відставний вояк і колишній полонений,
         звелів обтесати брили в лісі під своїм замком просто там, де вони лежали. Тут немає ні осі, ні видимого ладу.
         Велетень роздирає супротивника навпіл, бойовий слон хапає воїна, черепаха несе на спині жінку, а будинок
-        навмисне похилено. Написи дражнять гостя, питаючи, чи все це зроблено задля омани, чи задля мистецтва. Два
-        століття пошуків гармонії виховали глядача, якому подобалося бачити її порушеною.
+        навмисне похилено. Написи дражнять гостя, питаючи, чи все це зроблено задля омани, чи задля мистецтва. Після
+        смерті Орсіні 1585 року про ліс надовго забули; згодом ним захопився Сальвадор Далі.
     lookFor:
       en: >-
         Step into the ogre’s gaping mouth, where the tongue turns out to be a picnic table.
@@ -894,7 +905,7 @@ places:
         look effortless. When the bridge was destroyed in the Second World War, Florentines insisted on having it back
         where it was and as it was.
       uk: >-
-        Коли 1557 року повінь знесла старий міст, Медічі вже були герцогами, а Флоренція їхньою сценою. Козімо I
+        Коли 1557 року повінь знесла старий міст, Медічі вже були герцогами, а Флоренція — їхньою сценою. Козімо I
         потребував переправи, гідної процесій до палацу Пітті, і Бартоломео Амманнаті створив три арки, форми яких не
         знав жоден римський зразок. Вони круто здіймаються від опор, а далі вирівнюються так, що вигину майже не видно.
         Покоління Брунеллескі довіряло простому півколу, а нове цінувало складність, яка здається невимушеною. Коли під
@@ -949,9 +960,9 @@ places:
       uk: >-
         Від часів Альберті архітектори мучилися, припасовуючи фасад античного храму до церкви з високою середньою навою
         та низькими бічними. Андреа Палладіо, каменяр, що став ученим, узяв одразу два фасади й наклав високий вузький
-        на низький широкий. Бенедиктинці дали йому найпомітніше місце у Венеції, через воду від Палацу дожів. Усередині
-        він лишив майже все білим, бо вважав цей колір наймилішим Богові, а форму вікон запозичив у римських терм.
-        Темна, побудована навскіс «Таємна вечеря» Тінторетто біля вівтаря належить уже іншій добі.
+        на низький широкий. Бенедиктинці дали йому найпомітніше місце у Венеції, на острові навпроти Палацу дожів.
+        Усередині він лишив майже все білим, бо вважав цей колір наймилішим Богові, а форму вікон запозичив у римських
+        терм. Темна, побудована навскіс «Таємна вечеря» Тінторетто біля вівтаря належить уже іншій добі.
     lookFor:
       en: >-
         From the approaching boat, trace the low pediment as it disappears behind the four giant columns and emerges on
@@ -988,29 +999,29 @@ places:
       en: >-
         Paolo Almerico, a churchman retired from papal service, wanted a house on a hill outside Vicenza. Because the
         view was good in every direction, Palladio explained, he gave it a temple portico on all four sides, around a
-        circular hall under a dome. Forms that had been reserved for God now sheltered one man’s leisure. Neither lived
-        to see it finished; Vincenzo Scamozzi completed it for the Capra family. But Palladio had printed the design in
-        his Four Books of 1570, and through that manual the Renaissance travelled on, to Chiswick, Jefferson’s Virginia
-        and the country estates of Ukraine.
+        circular hall under a dome. Forms that had been reserved for God now sheltered one man’s leisure. After
+        Palladio’s death Vincenzo Scamozzi finished the work, and the house passed to the Capra family. Palladio had
+        already printed the design in his Four Books of 1570, and through that manual the Renaissance travelled on, to
+        Chiswick, Jefferson’s Virginia and the country estates of Ukraine.
       uk: >-
         Паоло Альмеріко, прелат, який залишив папську службу, захотів мати дім на пагорбі під Віченцою. Оскільки краєвид
         був гарний зусібіч, пояснював Палладіо, він поставив храмові портики з усіх чотирьох боків, довкола круглої зали
-        під куполом. Форми, досі призначені Богові, тепер служили дозвіллю однієї людини. Ні замовник, ні архітектор не
-        дожили до кінця робіт; віллу завершив Вінченцо Скамоцці для родини Капра. Та Палладіо встиг надрукувати проєкт у
-        «Чотирьох книгах» 1570 року, і з цим підручником Відродження помандрувало далі: до Чизіка, Джефферсонової
-        Вірджинії та українських маєтків.
+        під куполом. Форми, досі призначені Богові, тепер служили дозвіллю однієї людини. Після смерті Палладіо роботи
+        завершив Вінченцо Скамоцці, а вілла перейшла до родини Капра. Палладіо ще встиг надрукувати проєкт у «Чотирьох
+        книгах» 1570 року, і з цим підручником Відродження помандрувало далі: до Чизіка, Джефферсонової Вірджинії та
+        українських маєтків.
     lookFor:
       en: >-
         Walk right round the house and see the same portico face a different landscape each time.
       uk: >-
         Обійдіть будинок довкола й подивіться, як той самий портик щоразу звернений до іншого краєвиду.
     access:
-      asOf: '2025-06'
+      asOf: '2026-01'
       note:
         en: >-
-          The villa is privately owned and opens on only a few days a week, mainly from spring to autumn.
+          The villa is privately owned; its opening days are limited and change with the season, so check the calendar.
         uk: >-
-          Вілла є приватною власністю й відчинена лише кілька днів на тиждень, переважно з весни до осені.
+          Вілла приватна й приймає відвідувачів лише в окремі дні, що залежать від сезону; перевірте розклад.
     sources:
       - kind: secondary
         citation: 'UNESCO World Heritage Centre, “City of Vicenza and the Palladian Villas of the Veneto”'
