@@ -3,16 +3,13 @@ import sharp from 'sharp';
 
 import { createAppMark, MARK_BACKGROUND } from '@/lib/artwork/app-mark';
 import type { Graphic } from '@/lib/artwork/graphic';
+import { toSvgMarkup } from '@/lib/artwork/svg-markup';
 
-/** Keeps the milestone inside the circle, 61% of the canvas, that Android's launcher masks never cut. */
+/** Keeps the waymark inside the circle, 61% of the canvas, that Android's launcher masks never cut. */
 const ADAPTIVE_ICON_SCALE = 0.66;
 
-function rasterizeMark({ viewBox, paths }: Graphic, size: number) {
-  const elements = paths.map(
-    ({ d, fill, transform = '' }) => `<path d="${d}" fill="${fill}" transform="${transform}"/>`,
-  );
-  const attributes = `xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${viewBox}"`;
-  return sharp(Buffer.from(`<svg ${attributes}>${elements.join('')}</svg>`));
+function rasterizeMark(mark: Graphic, size: number) {
+  return sharp(Buffer.from(toSvgMarkup(mark, size, size)));
 }
 
 async function renderIcons() {

@@ -2,26 +2,32 @@ import type { Graphic, GraphicPath } from '@/lib/artwork/graphic';
 
 export const MARK_BACKGROUND = '#B5381F';
 
+const STONE_COLOR = '#FFF6E6';
+const SHADE_COLOR = '#E9B896';
+const SIGN_COLOR = '#F7B73E';
 const TILE = 'M-27 -50H27Q50 -50 50 -27V27Q50 50 27 50H-27Q-50 50 -50 27V-27Q-50 -50 -27 -50Z';
 
-/** A milestone with a carved V, whose point marks the spot under a sun. */
-const MILESTONE: GraphicPath[] = [
-  { d: 'M-4 -33H4A20 20 0 0 1 24 -13V28H-4Z', fill: '#F0B48C' },
-  { d: 'M-24 28V-13A20 20 0 0 1 16 -13V28Z', fill: '#FFF6E6' },
+/** A waymark: a classical column that carries a direction sign. */
+const WAYMARK: GraphicPath[] = [
+  { d: 'M-11 -28H7L8.4 25H-12.4Z', fill: STONE_COLOR },
+  { d: 'M-6.6 4V21M-2 4V21M2.6 4V21', fill: 'none', stroke: SHADE_COLOR, strokeWidth: 2.2 },
+  { d: 'M-11.8 2H7.8L7.9 6H-11.9Z', fill: SHADE_COLOR },
   {
-    d: 'M-19 -7H-6V-5L-8.6 -4.4L-2.6 11.6L3.2 -4.2L.4 -5V-7H11V-5L8.2 -4.2L-2 21H-6.4L-16.6 -4.4L-19 -5Z',
-    fill: MARK_BACKGROUND,
+    d: 'M-16.4 -24.4A2 2 0 0 1 -12.6 -23.6C-13 -17.6 -23 -17.6 -23 -24.4Q-23 -30.6 -16 -30.6H12Q19 -30.6 19 -24.4C19 -17.6 9 -17.6 8.6 -23.6A2 2 0 0 1 12.4 -24.4',
+    fill: 'none',
+    stroke: STONE_COLOR,
+    strokeWidth: 3.2,
   },
-  { d: 'M-8.8 -17.5a4.8 4.8 0 1 0 9.6 0a4.8 4.8 0 1 0 -9.6 0Z', fill: '#EFA52E' },
-  { d: 'M-29 27H29a2.75 2.75 0 0 1 0 5.5H-29a2.75 2.75 0 0 1 0 -5.5Z', fill: '#6E1D0F' },
+  { d: 'M-11 -31H7V-27H-11ZM-15 27H11Q15 27 15 31V33H-19V31Q-19 27 -15 27Z', fill: STONE_COLOR },
+  { d: 'M-28 -12H22L30.6 -5.2L22 1.6H-28L-22.6 -5.2Z', fill: SIGN_COLOR, stroke: SIGN_COLOR, strokeWidth: 2.6 },
 ];
 
-/** `scale` sizes the milestone within the canvas; `hasTile` puts a rounded square behind it. */
+/** `scale` sizes the waymark within the canvas; `hasTile` puts a rounded square behind it. */
 export function createAppMark({ hasTile, scale = 1 }: { hasTile: boolean; scale?: number }): Graphic {
-  const milestone = MILESTONE.map((path) => ({ ...path, transform: `scale(${scale})` }));
+  const waymark = WAYMARK.map((path) => ({ ...path, transform: `scale(${scale})` }));
   return {
     viewBox: '-50 -50 100 100',
-    paths: hasTile ? [{ d: TILE, fill: MARK_BACKGROUND }, ...milestone] : milestone,
+    paths: hasTile ? [{ d: TILE, fill: MARK_BACKGROUND }, ...waymark] : waymark,
     texts: [],
   };
 }

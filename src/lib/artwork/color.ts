@@ -38,6 +38,11 @@ export function createColor(hue: number, saturation: number, tone: number): stri
   return formatHex(convertHsl(hue, saturation, lightness));
 }
 
+/** Returns a saturation that looks equally vivid at each `hue`: blues and purples need less. */
+export function getVividSaturation(hue: number): number {
+  return 0.58 - 0.28 * Math.max(0, 1 - Math.abs(hue - 275) / 80);
+}
+
 /** Interpolates two #rrggbb colours: `amount` 0 is `from` and 1 is `to`. */
 export function mixColors(from: string, to: string, amount: number): string {
   const target = parseHex(to);

@@ -1,11 +1,12 @@
-import { getBounds, toPathData, type Bounds, type Shape } from '@/lib/artwork/geometry/shape';
+import { getBounds, toPathData, type Bounds, type Point, type Shape } from '@/lib/artwork/geometry/shape';
 import { clip, mapPoints, move } from '@/lib/artwork/geometry/transforms';
 import type { PlaceKind } from '@/lib/types';
 
 /** `line` is stroked, `shade` is a translucent overlay, and the other roles are opaque fills. */
 export type Role = 'wall' | 'roof' | 'opening' | 'line' | 'shade' | 'accent' | 'foliage';
-export type Material = 'plaster' | 'stone' | 'sandstone' | 'brick' | 'timber';
-export type Foreground = 'field' | 'trail' | 'plaza' | 'water' | 'pool';
+/** Selects the wall colour. `rock`, `earth` and `turf` also give the roof role a natural colour. */
+export type Material = 'plaster' | 'stone' | 'sandstone' | 'brick' | 'timber' | 'rock' | 'earth' | 'turf';
+export type Foreground = 'field' | 'trail' | 'plaza' | 'water' | 'pool' | 'terraces';
 
 export interface Layer {
   role: Role;
@@ -26,9 +27,12 @@ export type DrawingsByKind = Partial<Record<PlaceKind, Variants>>;
 export interface CompiledDrawing {
   paths: { role: Role; data: string }[];
   bounds: Bounds;
+  /** The highest point in each vertical strip, for fitting the drawing under an arc. */
+  skyline: Point[];
 }
 
 const LIT_FRACTION = 0.64;
+const SKYLINE_STRIP_WIDTH = 4;
 
 function defineRole(role: Role) {
   return (...shapes: Shape[]): Layer[] => [{ role, shape: shapes.flat() }];
@@ -80,6 +84,15 @@ export function wrapLayers(layers: Layer[][], radius: number): Layer[] {
   }));
 }
 
+function getSkyline(shape: Shape): Point[] {
+  const highestPoints = new Map<number, Point>();
+  for (const point of shape.flatMap(({ points }) => points)) {
+    const strip = Math.round(point[0] / SKYLINE_STRIP_WIDTH);
+    if (point[1] > (highestPoints.get(strip)?.[1] ?? 0)) highestPoints.set(strip, point);
+  }
+  return [...highestPoints.values()];
+}
+
 const compiledDrawings = new WeakMap<Drawing['draw'], CompiledDrawing>();
 
 /** Builds and caches path data, merging consecutive layers of one role into one path. */
@@ -94,7 +107,8 @@ export function compileDrawing(draw: Drawing['draw']): CompiledDrawing {
     if (previous?.role === role) previous.data += toPathData(shape);
     else paths.push({ role, data: toPathData(shape) });
   }
-  const compiled = { paths, bounds: getBounds(layers.flatMap(({ shape }) => shape)) };
+  const contours = layers.flatMap(({ shape }) => shape);
+  const compiled = { paths, bounds: getBounds(contours), skyline: getSkyline(contours) };
   compiledDrawings.set(draw, compiled);
   return compiled;
 }

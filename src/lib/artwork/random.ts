@@ -18,3 +18,14 @@ export function createRandom(seed: string): Random {
 export function pickItem<Item>(items: readonly [Item, ...Item[]], random: Random): Item {
   return items[Math.floor(random(0, items.length))] ?? items[0];
 }
+
+const VARIANT_COUNT = 6;
+
+/** Returns a picker among a few lazily built results of `createVariant`, so list rows share scenery geometry. */
+export function memoizeVariants<Variant>(createVariant: (random: Random) => Variant): (random: Random) => Variant {
+  const variants: Variant[] = [];
+  return (random) => {
+    const index = Math.floor(random(0, VARIANT_COUNT));
+    return (variants[index] ??= createVariant(createRandom(`variant:${index}`)));
+  };
+}

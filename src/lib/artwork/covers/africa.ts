@@ -1,14 +1,22 @@
-import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall } from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall, type Layer } from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
 import { arch, circle, ellipse, pointedDome, rect, trapezoid } from '@/lib/artwork/geometry/primitives';
 import { clip, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawPharaoh, drawStairway } from '@/lib/artwork/parts/ancient';
 import type { Cover } from '@/lib/artwork/scene/setting';
 
+/** The second colossus lost its head and torso in an ancient earthquake. */
+function drawBrokenPharaoh(): Layer[] {
+  return drawPharaoh()
+    .flat()
+    .filter(({ role }) => role === 'wall' || role === 'shade')
+    .map(({ role, shape }) => ({ role, shape: clip(shape, ([x, y]) => 39 - x * 0.35 - y) }));
+}
+
 const abuSimbel: Cover = {
   material: 'sandstone',
   setting: {
-    timeOfDay: 'noon',
+    timeOfDay: 'dusk',
     sun: [-98, 80],
     backdrop: 'desert',
     foreground: 'plaza',
@@ -23,18 +31,7 @@ const abuSimbel: Cover = {
     opening(rect(0, 0, 7.4, 25), rect(0, 42, 8, 18)),
     wall(circle(0, 56, 2), trapezoid(0, 42, 3, 12, 4.6)),
     copyLayers(drawPharaoh(), [-50, 0, 0.84], [21.6, 0, 0.84], [50.6, 0, 0.84]),
-    // The second colossus lost its head and torso in an ancient earthquake.
-    moveLayers(
-      [
-        drawPharaoh()
-          .flat()
-          .filter(({ role }) => role === 'wall' || role === 'shade')
-          .map(({ role, shape }) => ({ role, shape: clip(shape, ([x, y]) => 39 - x * 0.35 - y) })),
-      ],
-      -21.4,
-      0,
-      0.84,
-    ),
+    moveLayers([drawBrokenPharaoh()], -21.4, 0, 0.84),
     line(path('M-84 24L-72 26M-76 42L-66 44M-66 66L-60 70M-30 83L-8 85M20 84L40 82M72 34L82 30')),
   ],
 };
@@ -44,6 +41,7 @@ const djenneMosque: Cover = {
   setting: {
     timeOfDay: 'morning',
     sun: [-62, 76],
+    isMirrored: true,
     backdrop: 'desert',
     foreground: 'trail',
     trees: 'palm',

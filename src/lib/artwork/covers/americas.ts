@@ -1,7 +1,7 @@
 import { accent, addShade, copyLayers, foliage, line, opening, roof, shade, wall } from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
 import { arch, cross, horizontal, polygon, rect, steps, trapezoid } from '@/lib/artwork/geometry/primitives';
-import { generate, mirror, repeat } from '@/lib/artwork/geometry/transforms';
+import { generate, mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawStairway } from '@/lib/artwork/parts/ancient';
 import { drawCourses } from '@/lib/artwork/parts/european';
 import type { Cover } from '@/lib/artwork/scene/setting';
@@ -10,10 +10,10 @@ import { drawTree } from '@/lib/artwork/scene/trees';
 const machuPicchu: Cover = {
   material: 'stone',
   setting: {
-    timeOfDay: 'morning',
-    sun: [-62, 76],
+    timeOfDay: 'dawn',
+    sun: [-48, 84],
     backdrop: 'mountains',
-    foreground: 'field',
+    foreground: 'terraces',
     colors: { roof: '#9dbb58', foliage: '#3d7660', accent: '#c9963f', ground: '#86a850', ridge: '#487f82' },
   },
   draw: () => [
@@ -53,10 +53,11 @@ const brasiliaCathedral: Cover = {
   setting: {
     timeOfDay: 'noon',
     sun: [-66, 74],
+    isMirrored: true,
     backdrop: 'hills',
     foreground: 'plaza',
     trees: 'palm',
-    colors: { roof: '#246f8f', ground: '#c9c3ae', foliage: '#2f6b66', ridge: '#6aa0b0' },
+    colors: { roof: '#246f8f', accent: '#5fc0bd', ground: '#c9c3ae', foliage: '#2f6b66', ridge: '#6aa0b0' },
   },
   draw: () => {
     const rib = (spread: number) => {
@@ -84,18 +85,19 @@ const tikal: Cover = {
   setting: {
     timeOfDay: 'afternoon',
     sun: [-52, 66],
+    isMirrored: true,
     backdrop: 'forest',
     foreground: 'field',
     trees: 'broadleaf',
     drawScenery: () => [
       copyLayers(
-        [addShade(roof(steps(0, 0, 44, 8, 5, 6), arch(0, 40, 12, 14))), opening(rect(0, 33, 4, 6))],
+        [addShade(roof(steps(0, 0, 44, 8, 5, 6), trapezoid(0, 40, 15, 13, 10))), opening(rect(0, 33, 4, 6))],
         [-98, 4, 1],
         [92, 4, 0.9],
       ),
       foliage(drawTree('shrub', -98, 0, 26), drawTree('shrub', 94, 0, 24)),
     ],
-    colors: { roof: '#a8a888', ground: '#7fa854', foliage: '#2b6648', ridge: '#3a7d5c' },
+    colors: { wall: '#e6d8b8', roof: '#8f9474', ground: '#7fa854', foliage: '#2b6648', ridge: '#3a7d5c' },
   },
   draw: () => [
     addShade(
@@ -107,10 +109,10 @@ const tikal: Cover = {
     ),
     shade(
       generate(9, (index) => rect(0, index * 6.2, 87 - index * 6.8, 1.4)),
-      rect(0, 73, 11, 9),
+      stack(repeat(rect(0, 72.4, 2.4, 3), 3, 4), 3, 4.8),
     ),
     roof(rect(0, 65.6, 27, 1.6), rect(0, 69, 25, 1.4)),
-    opening(rect(0, 56, 6, 8), mirror(rect(2.6, 78, 2, 1.6)), rect(0, 74.6, 4, 1.4)),
+    opening(rect(0, 56, 6, 8)),
     drawStairway(17, 56, 9),
     addShade(wall(mirror(arch(30, 0, 5, 10), arch(20, 0, 4, 7)))),
     foliage(drawTree('shrub', -44, 0, 9), drawTree('shrub', 45, 0, 7)),

@@ -1,16 +1,6 @@
 import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall } from '@/lib/artwork/drawing';
 import { symmetricPath } from '@/lib/artwork/geometry/path';
-import {
-  circle,
-  column,
-  finial,
-  gable,
-  pointedArch,
-  pointedDome,
-  polygon,
-  rect,
-  trapezoid,
-} from '@/lib/artwork/geometry/primitives';
+import { circle, column, finial, gable, pointedArch, pointedDome, polygon, rect, trapezoid } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawChhatri, drawDomeRibs, drawPortal } from '@/lib/artwork/parts/islamic';
 import type { Cover } from '@/lib/artwork/scene/setting';
@@ -20,10 +10,11 @@ const registan: Cover = {
   setting: {
     timeOfDay: 'dawn',
     sun: [-98, 54],
+    isMirrored: true,
     backdrop: 'desert',
     foreground: 'plaza',
     trees: 'broadleaf',
-    colors: { roof: '#1c93a3', ground: '#d9ab7c', ridge: '#9a7f96', foliage: '#35686a' },
+    colors: { wall: '#ebb677', roof: '#1c93a3', ground: '#d9ab7c', ridge: '#9a7f96', foliage: '#35686a' },
   },
   draw: () => [
     addShade(wall(mirror(rect(44, 30, 19, 17))), roof(mirror(pointedDome(44, 47, 23, 20), rect(44, 40, 19, 3)))),
@@ -51,7 +42,8 @@ const tajMahal: Cover = {
   material: 'plaster',
   setting: {
     timeOfDay: 'sunset',
-    sun: [-46, 60],
+    sun: [-46, 76],
+    isMirrored: true,
     backdrop: 'forest',
     foreground: 'pool',
     trees: 'cypress',
@@ -80,6 +72,7 @@ const aliQapu: Cover = {
   setting: {
     timeOfDay: 'dusk',
     sun: [-66, 60],
+    isMirrored: true,
     backdrop: 'mountains',
     foreground: 'water',
     drawScenery: () => [

@@ -1,31 +1,6 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  foliage,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Layer,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall, type Layer } from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import {
-  arc,
-  curvedRoof,
-  finial,
-  gable,
-  horizontal,
-  pointedArch,
-  pointedDome,
-  polygon,
-  polyline,
-  rect,
-  steps,
-  trapezoid,
-} from '@/lib/artwork/geometry/primitives';
+import { arc, curvedRoof, finial, gable, horizontal, pointedArch, pointedDome, polygon, polyline, rect, steps, trapezoid } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, move, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawStairway } from '@/lib/artwork/parts/ancient';
 import { drawPrang, drawRoofRibs, drawTorii } from '@/lib/artwork/parts/asian';
@@ -38,6 +13,7 @@ const angkorWat: Cover = {
   setting: {
     timeOfDay: 'sunset',
     sun: [-62, 58],
+    isMirrored: true,
     backdrop: 'forest',
     foreground: 'water',
     trees: 'palm',
@@ -71,6 +47,7 @@ const itsukushima: Cover = {
   setting: {
     timeOfDay: 'morning',
     sun: [-72, 66],
+    isMirrored: true,
     backdrop: 'hills',
     foreground: 'water',
     colors: { roof: '#e04a2c', opening: '#33303c', ridge: '#3a7480', ground: '#4f8580', foliage: '#2b5a5c' },
@@ -127,6 +104,7 @@ const forbiddenCity: Cover = {
   setting: {
     timeOfDay: 'noon',
     sun: [-84, 78],
+    isMirrored: true,
     backdrop: 'hills',
     foreground: 'plaza',
     drawScenery: () => [roof(rect(0, 0, 440, 20)), shade(rect(0, 17, 440, 3)), accent(rect(0, 20, 440, 4))],
@@ -180,12 +158,12 @@ const borobudur: Cover = {
   setting: {
     timeOfDay: 'dawn',
     sun: [-44, 66],
-    backdrop: 'mountains',
+    backdrop: 'volcanoes',
     foreground: 'plaza',
     drawScenery: () => [
       copyLayers(drawPerforatedStupa(), [-98, 1, 0.46], [98, 1, 0.46], [-128, 2, 0.34], [128, 2, 0.34]),
     ],
-    colors: { wall: '#cdb9a2', ground: '#8f9490' },
+    colors: { wall: '#a8938a', ground: '#85767f', ridge: '#47707f' },
   },
   draw: () => [
     copyLayers(drawPerforatedStupa(), [-57, 0, 0.7], [57, 0, 0.7]),

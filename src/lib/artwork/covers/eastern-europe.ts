@@ -1,37 +1,6 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  foliage,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import {
-  arc,
-  arch,
-  battlement,
-  bell,
-  circle,
-  cross,
-  dome,
-  finial,
-  flag,
-  gable,
-  horizontal,
-  masonry,
-  pearDome,
-  polygon,
-  rect,
-  spire,
-  steps,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
+import { arc, arch, battlement, bell, circle, cross, dome, finial, flag, gable, horizontal, masonry, pearDome, polygon, rect, spire, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawBaroqueGable, drawCourses, drawCupola, drawTurret } from '@/lib/artwork/parts/european';
 import { drawPencilMinaret } from '@/lib/artwork/parts/islamic';
@@ -70,7 +39,7 @@ const saintSophia: Cover = {
       wall(rect(0, 0, 22, 31), mirror(rect(19, 0, 14, 25), rect(34, 0, 13, 19))),
       roof(dome(0, 31, 24, 7), mirror(dome(19, 25, 16, 6), dome(34, 19, 15, 5))),
     ),
-    accent(circle(0, 43.4, 2), rect(-4, 2, 9, 5), rect(-20, 2, 7, 4), rect(20, 3, 6, 4)),
+    accent(circle(0, 43.4, 2)),
     opening(
       repeat(arch(0, 13, 2.8, 12), 3, 6.4),
       mirror(arch(19, 11, 2.8, 9), arch(34, 7, 2.6, 8), repeat(arch(55, 7, 3, 9), 2, 10), arch(24, 32, 2, 4)),
@@ -78,6 +47,7 @@ const saintSophia: Cover = {
     line(
       mirror(vertical(11, 0, 31), vertical(26.6, 0, 24), vertical(41, 0, 19)),
       repeat(arc(0, 26, 2.4, 0, 180), 3, 6.4),
+      masonry(-2, 3),
     ),
   ],
 };
@@ -90,7 +60,7 @@ const kamianetsCastle: Cover = {
     backdrop: 'hills',
     foreground: 'field',
     trees: 'broadleaf',
-    colors: { roof: '#b8482e', ground: '#8f8d4a', foliage: '#45573c', ridge: '#7d5568' },
+    colors: { roof: '#b8482e', ground: '#93a052', foliage: '#456a48', ridge: '#7d5568' },
   },
   draw: () => [
     copyLayers(drawTurret(15, 42, 24), [-25, 20, 0.92], [33, 22, 0.8]),
@@ -100,15 +70,16 @@ const kamianetsCastle: Cover = {
     copyLayers(drawTurret(21, 44, 25), [-57, 10, 0.94], [5, 12, 1.04], [60, 8, 0.84]),
     accent(flag(5, 83)),
     line(masonry(-26, 20), masonry(35, 19), masonry(2, 22), masonry(-58, 19)),
+    wall(subtract(polygon(64, 0, 64, 19, 104, 17, 104, 0), repeat(arch(84, 0, 7.4, 13), 3, 11))),
+    roof(polygon(69, 18, 104, 16, 104, 18, 69, 20)),
     addShade(
       foliage(
-        path('M-88 0Q-76 14 -60 15Q-36 20 -14 16Q12 20 36 15Q66 16 88 0Z'),
-        drawTree('shrub', -68, 8, 12),
-        drawTree('shrub', -16, 12, 9),
+        path('M-84 0Q-76 14 -60 15Q-36 19 -14 16Q12 19 36 15Q66 16 74 0Z'),
+        drawTree('shrub', -70, 6, 13),
+        drawTree('shrub', 52, 6, 13),
+        drawTree('broadleaf', 108, 0, 30),
       ),
     ),
-    wall(subtract(polygon(22, 0, 22, 17, 88, 13, 88, 0), repeat(arch(55, 0, 8, 11), 5, 12.6))),
-    roof(polygon(21, 16, 89, 12, 89, 14, 21, 18)),
   ],
 };
 
@@ -117,6 +88,7 @@ const ladomirovaChurch: Cover = {
   setting: {
     timeOfDay: 'morning',
     sun: [-66, 70],
+    isMirrored: true,
     backdrop: 'hills',
     foreground: 'trail',
     trees: 'fir',
@@ -211,12 +183,12 @@ const upperLavra: Cover = {
 const hagiaSophia: Cover = {
   material: 'sandstone',
   setting: {
-    timeOfDay: 'dusk',
+    timeOfDay: 'sunset',
     sun: [-92, 48],
     backdrop: 'hills',
     foreground: 'water',
     trees: 'cypress',
-    colors: { wall: '#f7bf9f', roof: '#66608f' },
+    colors: { wall: '#fddcc2', roof: '#7c86b0' },
   },
   draw: () => [
     accent(finial(0, 69, 8)),

@@ -1,33 +1,6 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  foliage,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-  wrapLayers,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall, wrapLayers } from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import {
-  arch,
-  circle,
-  column,
-  ellipse,
-  gable,
-  horizontal,
-  horseshoeArch,
-  masonry,
-  pointedArch,
-  pointedDome,
-  polygon,
-  rect,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
+import { arch, circle, column, ellipse, gable, horizontal, horseshoeArch, masonry, pointedArch, pointedDome, polygon, rect, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawPortico, drawTown } from '@/lib/artwork/parts/european';
 import type { Cover } from '@/lib/artwork/scene/setting';
@@ -115,6 +88,7 @@ const alhambra: Cover = {
   setting: {
     timeOfDay: 'dawn',
     sun: [-70, 70],
+    isMirrored: true,
     backdrop: 'mountains',
     foreground: 'pool',
     trees: 'cypress',
@@ -157,9 +131,9 @@ const florenceCathedral: Cover = {
     timeOfDay: 'afternoon',
     sun: [-92, 62],
     backdrop: 'hills',
-    foreground: 'water',
+    foreground: 'plaza',
     drawScenery: drawTown,
-    colors: { roof: '#c4532d', foliage: '#4c6f5c', ridge: '#8a6672' },
+    colors: { roof: '#c4532d', ground: '#c48d6c', foliage: '#4c6f5c', ridge: '#8a6672' },
   },
   draw: () => [
     addShade(wall(rect(-18, 0, 60, 33)), roof(rect(-18, 33, 60, 6), rect(-18, 19, 60, 3.4))),

@@ -1,26 +1,6 @@
 import { accent, addShade, copyLayers, foliage, line, opening, roof, shade, wall } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import {
-  arc,
-  arch,
-  boulder,
-  circle,
-  cross,
-  dome,
-  finial,
-  gable,
-  horizontal,
-  horseshoeArch,
-  masonry,
-  pointedArch,
-  polygon,
-  rect,
-  slab,
-  spire,
-  steps,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
+import { arc, arch, boulder, circle, cross, dome, finial, gable, horizontal, horseshoeArch, masonry, pointedArch, polygon, rect, slab, spire, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawTrilithon } from '@/lib/artwork/parts/ancient';
 import { drawCourses, drawTown, drawTracery } from '@/lib/artwork/parts/european';
@@ -119,7 +99,7 @@ const holstentor: Cover = {
       ),
       ...drawTown(),
     ],
-    colors: { wall: '#d9704f', roof: '#414c66', ground: '#8fb068', foliage: '#38634f', ridge: '#56867f' },
+    colors: { wall: '#d9704f', roof: '#4a4660', ground: '#8fb068', foliage: '#38634f', ridge: '#56867f' },
   },
   draw: () => [
     wall(rect(0, 0, 36, 46), steps(0, 46, 28, 5.4, 3, 9)),
@@ -146,7 +126,7 @@ const stonehenge: Cover = {
   material: 'stone',
   setting: {
     timeOfDay: 'afternoon',
-    sun: [-30, 62],
+    sun: [-50, 72],
     backdrop: 'hills',
     foreground: 'field',
     colors: { wall: '#dcd2bd', roof: '#77706f', ground: '#93a04a', ridge: '#7c8a5a' },

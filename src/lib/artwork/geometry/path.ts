@@ -42,7 +42,7 @@ function parseCommand(command: string, current: Point): Point[] {
 export function path(data: string): Shape {
   return data.split(/(?=M)/).map((subpath) => {
     const points: Point[] = [];
-    for (const command of subpath.split(/(?=[A-Z])/)) {
+    for (const command of subpath.split(/(?=[A-Za-df-z])/)) {
       points.push(...parseCommand(command, points.at(-1) ?? [0, 0]));
     }
     return { points, isClosed: subpath.includes('Z') };

@@ -66,7 +66,7 @@ export function pointedArch(x: number, y: number, width: number, height: number)
 }
 
 export function horseshoeArch(x: number, y: number, width: number, height: number): Shape {
-  return [...rect(x, y, width * 0.8, height - width / 2), ...circle(x, y + height - width / 2, width / 2)];
+  return [...rect(x, y, width * 0.88, height - width / 2), ...circle(x, y + height - width / 2, width / 2)];
 }
 
 /** Creates a constructor that stretches an outline, given in a 20 by 20 box, to any width and height. */

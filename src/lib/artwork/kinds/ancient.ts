@@ -1,31 +1,9 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  foliage,
-  line,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, foliage, line, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import {
-  circle,
-  ellipse,
-  gable,
-  horizontal,
-  pointedDome,
-  polygon,
-  rect,
-  slab,
-  steps,
-  trapezoid,
-} from '@/lib/artwork/geometry/primitives';
+import { boulder, circle, ellipse, gable, horizontal, pointedDome, polygon, rect, slab, steps, trapezoid } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawPharaoh, drawStairway } from '@/lib/artwork/parts/ancient';
+import { drawTracery } from '@/lib/artwork/parts/european';
 import { drawTree } from '@/lib/artwork/scene/trees';
 
 const templePyramid: Drawing = {
@@ -57,7 +35,7 @@ const platformPyramid: Drawing = {
 };
 
 const pyramid: Drawing = {
-  material: 'sandstone',
+  material: 'earth',
   foreground: 'field',
   draw: () => [
     addShade(roof(gable(36, 0, 56, 42))),
@@ -93,12 +71,12 @@ const pylonTemple: Drawing = {
 };
 
 const colossus: Drawing = {
-  material: 'sandstone',
+  material: 'earth',
   draw: () => [copyLayers(drawPharaoh(), [-24, 0, 1.04], [24, 0, 1.04])],
 };
 
 const sphinx: Drawing = {
-  material: 'sandstone',
+  material: 'earth',
   foreground: 'field',
   draw: () => [
     addShade(roof(gable(20, 0, 88, 70))),
@@ -116,7 +94,7 @@ const sphinx: Drawing = {
 };
 
 const lion: Drawing = {
-  material: 'stone',
+  material: 'earth',
   foreground: 'plaza',
   draw: () => [
     addShade(wall(steps(0, 0, 80, 4, 2, 10), rect(0, 8, 62, 10))),
@@ -141,27 +119,21 @@ const lion: Drawing = {
 };
 
 const stele: Drawing = {
-  material: 'stone',
+  material: 'rock',
   draw: () => [
-    addShade(roof(slab(-33, 0, 14, 30), slab(32, 0, 13, 21))),
-    wall(path('M-16 5L-14 66Q-13 80 2 80Q16 80 17 66L19 5Z'), steps(1, 0, 52, 3, 2, 8)),
-    shade(path('M12 6L11 66Q10 77 2 80Q16 80 17 66L19 6Z'), rect(1, 0, 52, 3)),
+    addShade(roof(slab(-35, 0, 15, 40), slab(34, 0, 14, 28))),
+    wall(path('M-17 0L-14 72L-6 82L10 84L16 74L19 0Z')),
+    shade(path('M12 0L10 72V84L16 74L19 0Z')),
     roof(
-      subtract(circle(-1.4, 65, 7.4), circle(-1.4, 65, 5.4)),
-      circle(-1.4, 65, 2.8),
-      rect(-1.6, 52, 21, 1.4),
-      rect(-2, 10, 23, 1.4),
-    ),
-    line(
-      stack(
-        path(
-          'M-10 15V21L-7 18M-4 15V21M-4 19L-1 21M2 15L4.6 21L7 15M-10 24L-7 30M-7 24L-10 30M-3 24V30H0V27H-3M4 24V30L7 27L4 25',
-        ),
-        2,
-        18.6,
+      subtract(circle(-2, 66, 8), circle(-2, 66, 6.4)),
+      drawTracery(-2, 66, 6.4),
+      stack(rect(-2, 8, 22, 1.4), 2, 45),
+      subtract(
+        stack(repeat(boulder(-2, 12, 9, 8.4), 2, 10.6), 4, 10),
+        stack(repeat(circle(-3, 17, 1.8), 2, 10.6), 4, 10),
       ),
     ),
-    foliage(drawTree('shrub', -24, 0, 6)),
+    foliage(drawTree('shrub', -22, 0, 7), drawTree('shrub', 22, 0, 5)),
   ],
 };
 

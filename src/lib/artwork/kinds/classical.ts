@@ -1,32 +1,7 @@
-import {
-  addShade,
-  foliage,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-  wrapLayers,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
-import { path } from '@/lib/artwork/geometry/path';
-import {
-  arc,
-  arch,
-  circle,
-  column,
-  ellipse,
-  horizontal,
-  pointedDome,
-  polygon,
-  rect,
-  steps,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
-import { clip, generate, mirror, move, repeat, rotate, stack, subtract } from '@/lib/artwork/geometry/transforms';
+import { addShade, foliage, line, moveLayers, opening, roof, shade, wall, wrapLayers, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import { path, symmetricPath } from '@/lib/artwork/geometry/path';
+import { arc, arch, circle, column, ellipse, horizontal, pointedDome, polygon, rect, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import { generate, mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawPortico } from '@/lib/artwork/parts/european';
 import { drawTree } from '@/lib/artwork/scene/trees';
 
@@ -49,28 +24,23 @@ const amphitheatre: Drawing = {
 };
 
 const theatre: Drawing = {
-  material: 'stone',
+  material: 'rock',
   foreground: 'field',
   draw: () => {
-    const drawTier = (radius: number) => move(arc(0, 0, radius, 0, 180), 0, 3, 1, 0.8);
-    const drawFan = (radius: number) => clip(ellipse(0, 3, radius, radius * 0.8), ([, y]) => y);
+    const drawSeatRow = (index: number) => {
+      const [edge, edgeY, centerY] = [24 + index * 5.2, 5 + index * 3.9, 14 + index * 5];
+      const outerEdge = `M0 ${centerY + 2}Q${edge * 0.8} ${centerY + 2} ${edge + 2} ${edgeY + 1.5}`;
+      return symmetricPath(`${outerEdge}L${edge} ${edgeY}Q${edge * 0.78} ${centerY} 0 ${centerY}`);
+    };
     return [
-      foliage(drawTree('shrub', -36, 22, 22), drawTree('shrub', 34, 24, 22), drawTree('shrub', 0, 38, 20)),
-      wall(drawFan(61)),
-      shade(generate(6, (index) => subtract(drawFan(57 - index * 6.6), drawFan(54 - index * 6.6)))),
-      wall(
-        move(
-          generate(5, (index) => rotate(trapezoid(0, 18, 1.8, 42, 3), index * 30 - 60)),
-          0,
-          3,
-          1,
-          0.8,
-        ),
+      addShade(
+        foliage(drawTree('cypress', -44, 40, 30), drawTree('cypress', -35, 44, 22), drawTree('pine', 34, 44, 28)),
       ),
-      line(drawTier(59), drawTier(18.6)),
-      roof(drawFan(16)),
-      addShade(wall(rect(0, 0, 84, 3), mirror(column(36, 3, 4.4, 22), column(26, 3, 4.4, 22)))),
-      roof(mirror(rect(31, 25, 19, 3.4))),
+      wall(symmetricPath('M0 54Q50 54 64 35V0')),
+      shade(generate(8, drawSeatRow)),
+      wall(trapezoid(0, 12, 2, 41, 3.4), mirror(polygon(12, 11, 14, 10.6, 40, 48, 37, 49))),
+      roof(mirror(polygon(22, 0, 22, 3.4, 64, 35, 64, 0)), ellipse(0, 5.6, 18, 4.6)),
+      opening(mirror(arch(54, 0, 9, 17), arch(41, 0, 7, 11))),
     ];
   },
 };

@@ -1,50 +1,25 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  foliage,
-  line,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
-import { path } from '@/lib/artwork/geometry/path';
-import {
-  arch,
-  boulder,
-  circle,
-  colonnade,
-  ellipse,
-  gable,
-  hill,
-  pointedDome,
-  polygon,
-  rect,
-  slab,
-  steps,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
+import { addShade, copyLayers, foliage, line, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import { path, symmetricPath } from '@/lib/artwork/geometry/path';
+import { arch, boulder, circle, colonnade, ellipse, gable, hill, polygon, rect, slab, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, move, repeat, rotate } from '@/lib/artwork/geometry/transforms';
 import { drawCliff } from '@/lib/artwork/parts/ancient';
 import { drawTree } from '@/lib/artwork/scene/trees';
 
 const barrow: Drawing = {
-  material: 'stone',
+  material: 'turf',
+  foreground: 'trail',
   draw: () => [
-    roof(hill(0, 0, 126, 44)),
-    shade(path('M0 44C31.5 44 44 6.6 63 0H14C26 14 20 38 0 44Z')),
-    wall(path('M-5 0C-22 12 6 20 -6 31Q-10 37 -2 44H1Q-5 37 -1 32C14 19 -10 12 5 0Z')),
-    addShade(wall(slab(0, 43, 8, 19), boulder(-42, 0, 10, 6), boulder(-30, 0, 7, 4), boulder(34, 0, 11, 6))),
-    line(path('M-30 16L-29 19M-27 16V20M-18 30L-17 33M-15 30V33M22 18L23 21M25 18V22')),
+    addShade(foliage(drawTree('broadleaf', -13, 40, 27), drawTree('broadleaf', 15, 40, 19))),
+    roof(symmetricPath('M0 43C34 43 38 14 64 0')),
+    shade(path('M0 43C34 43 38 14 64 0H26C28 18 22 38 0 43Z')),
+    wall(generate(13, (index) => rect(0, index * 3.3, 9 - index * 0.34, 2.2))),
+    addShade(wall(boulder(-42, 0, 10, 6), boulder(-31, 0, 7, 4), slab(15, 0, 7, 13))),
+    line(path('M-30 16L-31 19M-28 16V20M-18 28L-19 31M-16 28V32M16 22L15 25M18 22V26')),
   ],
 };
 
 const passageMound: Drawing = {
-  material: 'stone',
+  material: 'turf',
   foreground: 'trail',
   draw: () => [
     addShade(foliage(drawTree('broadleaf', -20, 34, 30), drawTree('broadleaf', -35, 28, 20))),
@@ -64,7 +39,7 @@ const passageMound: Drawing = {
 };
 
 const moundGroup: Drawing = {
-  material: 'stone',
+  material: 'turf',
   foreground: 'field',
   draw: () => [
     addShade(foliage(hill(28, 0, 72, 38), drawTree('broadleaf', 29, 36, 24))),
@@ -77,7 +52,7 @@ const moundGroup: Drawing = {
 };
 
 const stoneCircle: Drawing = {
-  material: 'stone',
+  material: 'rock',
   foreground: 'field',
   draw: () => [
     addShade(roof(slab(-35, 2, 11, 30), slab(-6, 3, 11, 27), slab(24, 3, 10, 31), slab(47, 2, 9, 24))),
@@ -95,7 +70,7 @@ const stoneCircle: Drawing = {
 };
 
 const stoneRows: Drawing = {
-  material: 'stone',
+  material: 'rock',
   foreground: 'field',
   draw: () => {
     const menhir = path('M-9 0L-13 18L-10 42L-3 54L6 51L12 32L11 12L8 0Z');
@@ -115,7 +90,7 @@ const stoneRows: Drawing = {
 };
 
 const dolmen: Drawing = {
-  material: 'stone',
+  material: 'turf',
   draw: () => [
     roof(hill(0, 0, 126, 26)),
     opening(rect(0, 0, 44, 36)),
@@ -127,7 +102,7 @@ const dolmen: Drawing = {
 };
 
 const rockFacade: Drawing = {
-  material: 'sandstone',
+  material: 'earth',
   draw: () => [
     drawCliff(),
     roof(trapezoid(-2, 0, 64, 63, 58)),
@@ -139,7 +114,7 @@ const rockFacade: Drawing = {
 };
 
 const rockCells: Drawing = {
-  material: 'stone',
+  material: 'earth',
   draw: () => [
     drawCliff(),
     roof(arch(-4, 0, 25, 35), rect(-4, 43, 66, 2), rect(-31, 19, 18, 1.6), rect(25, 19, 22, 1.6)),
@@ -152,12 +127,12 @@ const rockCells: Drawing = {
       rect(25, 0, 7, 11),
       repeat(rect(-2, 63, 3.4, 4.4), 3, 11),
     ),
-    accent(pointedDome(-4, 8, 3, 6), rect(-4, 0, 1.6, 7)),
+    wall(steps(-4, 0, 28, 1.8, 2, 6)),
   ],
 };
 
 const cave: Drawing = {
-  material: 'stone',
+  material: 'rock',
   foreground: 'trail',
   draw: () => [
     drawCliff(),
@@ -169,7 +144,7 @@ const cave: Drawing = {
 };
 
 const geoglyph: Drawing = {
-  material: 'stone',
+  material: 'earth',
   foreground: 'field',
   draw: () => {
     const wing = generate(4, (index) => move(rotate(arch(0, 0, 2, 32 - index * 4), -78 - index * 8), 2, 5 - index * 3));

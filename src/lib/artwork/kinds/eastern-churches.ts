@@ -1,34 +1,6 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import {
-  arc,
-  arch,
-  circle,
-  cross,
-  dome,
-  gable,
-  horizontal,
-  onionDome,
-  pearDome,
-  pointedDome,
-  polygon,
-  rect,
-  spire,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
+import { arc, arch, bell, circle, cross, dome, gable, horizontal, onionDome, pearDome, pointedDome, polygon, rect, spire, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawBaroqueGable, drawCourses, drawCupola } from '@/lib/artwork/parts/european';
 
@@ -163,10 +135,55 @@ const spiredWoodenChurch: Drawing = {
   ],
 };
 
+const belfryWoodenChurch: Drawing = {
+  material: 'timber',
+  draw: () => [
+    addShade(wall(rect(14, 0, 76, 28), rect(14, 0, 30, 46), trapezoid(-44, 0, 24, 32, 18), rect(-44, 32, 22, 10))),
+    addShade(
+      roof(
+        trapezoid(-13, 27, 28, 12, 12),
+        trapezoid(41, 27, 28, 12, 12),
+        trapezoid(14, 11, 88, 7, 76),
+        bell(14, 45, 38, 20),
+        pearDome(14, 63, 11, 16),
+        spire(-44, 42, 29, 20),
+        trapezoid(-44, 14, 30, 5, 21),
+      ),
+    ),
+    line(drawCourses(14, 0, 76, 11), drawCourses(14, 18, 30, 27), repeat(vertical(-44, 20, 12), 6, 3)),
+    opening(
+      cross(14, 79, 7),
+      cross(-44, 62, 5),
+      arch(14, 0, 8, 10),
+      repeat(arch(13, 33, 3.4, 7), 2, 9),
+      repeat(arch(-44, 34, 4, 6), 3, 6),
+      repeat(rect(14, 20.6, 4, 4), 2, 54),
+    ),
+  ],
+};
+
+const apsedByzantineChurch: Drawing = {
+  material: 'stone',
+  draw: () => [
+    moveLayers(drawCupola(dome, 6), 0, 40, 2),
+    addShade(
+      wall(rect(0, 0, 84, 28), rect(0, 0, 40, 38)),
+      roof(mirror(polygon(20, 28, 45, 28, 20, 36)), trapezoid(0, 38, 45, 5, 26)),
+    ),
+    shade(rect(0, 0, 84, 28)),
+    addShade(
+      wall(rect(0, 0, 28, 26), mirror(rect(28, 0, 18, 18))),
+      roof(dome(0, 26, 31, 8), mirror(dome(28, 18, 21, 6))),
+    ),
+    line(drawCourses(0, 0, 28, 26), mirror(drawCourses(28, 0, 18, 18))),
+    opening(repeat(arch(0, 9, 4, 13), 3, 7), mirror(arch(28, 6, 3.4, 9))),
+  ],
+};
+
 export const EASTERN_CHURCH_DRAWINGS = {
   'domed-church': [singleDomeChurch, threeDomeChurch],
-  'byzantine-church': [byzantineChurch],
+  'byzantine-church': [byzantineChurch, apsedByzantineChurch],
   'baroque-church': [baroqueChurch],
   monastery: [monastery],
-  'wooden-church': [tieredWoodenChurch, spiredWoodenChurch],
+  'wooden-church': [tieredWoodenChurch, spiredWoodenChurch, belfryWoodenChurch],
 } satisfies DrawingsByKind;

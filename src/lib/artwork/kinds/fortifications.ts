@@ -1,33 +1,6 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  foliage,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import {
-  arc,
-  arch,
-  battlement,
-  dome,
-  flag,
-  gable,
-  masonry,
-  pointedArch,
-  polygon,
-  rect,
-  spire,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
+import { arc, arch, battlement, dome, flag, gable, horizontal, masonry, pointedArch, polygon, rect, spire, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, move, repeat, rotate, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawCourses, drawTurret } from '@/lib/artwork/parts/european';
 import { drawChhatri } from '@/lib/artwork/parts/islamic';
@@ -79,7 +52,7 @@ const cragCastle: Drawing = {
     wall(battlement(0, 10, 80, 25, 12)),
     opening(repeat(arch(-6, 43, 3, 6.4), 4, 7.6), arch(-8, 17, 8, 12)),
     copyLayers(drawTurret(16, 54, 19), [21, 14, 1], [-39, 10, 0.72], [43, 8, 0.6]),
-    addShade(roof(path('M-62 0L-52 12L-40 16L-28 14L-14 19L4 17L18 20L34 13L50 12L62 0Z'))),
+    addShade(foliage(path('M-62 0L-52 12L-40 16L-28 14L-14 19L4 17L18 20L34 13L50 12L62 0Z'))),
     wall(path('M-12 18.6L-4 18Q-12 13 0 9Q10 5 6 0H-8Q0 4 -9 8Q-19 13 -12 18.6Z')),
     foliage(drawTree('shrub', -44, 0, 10), drawTree('shrub', 34, 0, 11)),
   ],
@@ -102,7 +75,7 @@ const gate: Drawing = {
 };
 
 const cityWall: Drawing = {
-  material: 'stone',
+  material: 'rock',
   draw: () => [
     wall(battlement(0, 0, 124, 32, 19)),
     shade([-31, 12, 51].flatMap((x) => polygon(x, 0, x + 9, 0, x + 4, 29, x, 29))),
@@ -189,12 +162,56 @@ const palisade: Drawing = {
   ],
 };
 
+const hillCitadel: Drawing = {
+  material: 'earth',
+  draw: () => [
+    addShade(wall(battlement(16, 20, 26, 52, 5), battlement(-14, 20, 36, 36, 7))),
+    shade(rect(-1.5, 36, 61, 9)),
+    wall(battlement(0, 12, 92, 29, 17)),
+    addShade(wall(mirror(battlement(43, 12, 15, 37, 3)))),
+    addShade(roof(trapezoid(0, 0, 128, 20, 102))),
+    addShade(wall(battlement(0, 0, 26, 34, 5))),
+    opening(
+      pointedArch(0, 0, 12, 20),
+      repeat(pointedArch(0, 24, 2.2, 5), 3, 6),
+      repeat(pointedArch(14, 57, 3.2, 8), 2, 8),
+      repeat(pointedArch(-16, 46, 2.6, 5.4), 3, 8),
+      mirror(pointedArch(42, 34, 2.2, 7)),
+    ),
+    line(mirror(masonry(26, 26), masonry(38, 6))),
+  ],
+};
+
+const ridgeWall: Drawing = {
+  material: 'turf',
+  foreground: 'field',
+  draw: () => [
+    wall(
+      polygon(-56, 0, -56, 19, 44, 53, 44, 0),
+      generate(16, (index) => rect(-52 + index * 6, 18 + index * 2.04, 3.6, 5.6)),
+    ),
+    shade(polygon(-56, 0, -56, 15, 44, 49, 44, 0)),
+    copyLayers(
+      [
+        addShade(wall(trapezoid(0, 0, 25, 32, 22), battlement(0, 32, 24, 7, 4))),
+        opening(repeat(arch(-1, 22, 3.4, 7), 2, 8)),
+        line(masonry(-3, 11), horizontal(0, 32, 22)),
+      ],
+      [-46, 0, 1],
+      [-2, 18, 0.9],
+      [38, 36, 0.8],
+    ),
+    addShade(roof(path('M-64 0Q-34 4 -14 19Q6 22 26 37Q42 42 50 36Q56 14 66 0Z'))),
+    foliage(drawTree('shrub', 8, 0, 10), drawTree('shrub', 44, 0, 13), drawTree('shrub', 24, 22, 6)),
+  ],
+};
+
 export const FORTIFICATION_DRAWINGS = {
   castle: [turretedCastle, keepCastle, cragCastle],
   gate: [gate],
-  'city-wall': [cityWall],
+  'city-wall': [cityWall, ridgeWall],
   bastion: [bastion],
-  citadel: [citadel],
+  citadel: [citadel, hillCitadel],
   tower: [tower],
   palisade: [palisade],
 } satisfies DrawingsByKind;

@@ -1,35 +1,6 @@
-import {
-  accent,
-  addShade,
-  foliage,
-  line,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, foliage, line, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import {
-  arch,
-  circle,
-  colonnade,
-  column,
-  dome,
-  finial,
-  flag,
-  gable,
-  horizontal,
-  pointedArch,
-  pointedDome,
-  polygon,
-  polyline,
-  rect,
-  steps,
-  trapezoid,
-  vertical,
-} from '@/lib/artwork/geometry/primitives';
+import { arch, circle, colonnade, column, dome, finial, flag, gable, horizontal, pointedArch, pointedDome, polygon, polyline, rect, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawBaroqueGable } from '@/lib/artwork/parts/european';
 import { drawTree } from '@/lib/artwork/scene/trees';
@@ -144,12 +115,7 @@ const longhouse: Drawing = {
     addShade(wall(rect(0, 0, 106, 17)), roof(path('M-59 14L-43 41Q0 51 43 41L59 14Z'))),
     line(repeat(vertical(0, 0, 14), 27, 3.9), path('M-53 23Q0 28 53 23M-48 32Q0 39 48 32')),
     wall(polygon(-12, 0, 12, 0, 12, 17, 0, 31, -12, 17), mirror(polygon(59, 0, 61, 0, 53, 16, 51, 16))),
-    opening(
-      rect(0, 0, 9, 16),
-      mirror(polygon(15, 13, 16.4, 14.6, -5, 38, -6.4, 36.6), path('M41 41Q47 43 46 50L51 51L48.6 48Q50 41 44 39Z')),
-      trapezoid(0, 45.6, 14, 3.4, 9),
-    ),
-    accent(mirror(repeat(circle(32, 8, 3), 3, 11))),
+    opening(rect(0, 0, 9, 16), mirror(polygon(15, 13, 16.4, 14.6, -5, 38, -6.4, 36.6)), trapezoid(0, 45.6, 14, 3.4, 9)),
   ],
 };
 

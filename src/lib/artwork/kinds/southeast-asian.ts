@@ -1,18 +1,6 @@
-import {
-  accent,
-  addShade,
-  copyLayers,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { circle, column, horizontal, pointedArch, pointedDome, rect, steps } from '@/lib/artwork/geometry/primitives';
+import { arch, circle, column, horizontal, pointedArch, pointedDome, rect, steps } from '@/lib/artwork/geometry/primitives';
 import { mirror, move, repeat } from '@/lib/artwork/geometry/transforms';
 import { drawStairway } from '@/lib/artwork/parts/ancient';
 import { drawChedi, drawPrang } from '@/lib/artwork/parts/asian';
@@ -83,10 +71,10 @@ const buddha: Drawing = {
   material: 'stone',
   foreground: 'plaza',
   draw: () => [
-    accent(circle(0, 68, 18)),
+    roof(circle(0, 68, 18), arch(0, 8, 62, 56)),
     addShade(wall(steps(0, 0, 88, 4, 2, 10))),
     addShade(
-      roof(
+      accent(
         symmetricPath(
           'M0 82Q4 82 4.4 77.6Q9.4 76 9.4 69H10.6V59H8.4Q7 57 5 56V54Q10 52 16 51Q21 49 22 41L25 26Q36 23 35 16Q34 11 26 11H0',
         ),

@@ -1,14 +1,4 @@
-import {
-  accent,
-  addShade,
-  foliage,
-  line,
-  opening,
-  roof,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
+import { accent, addShade, foliage, line, opening, roof, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
 import { circle, dome, flag, pointedArch, rect, slab } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, subtract } from '@/lib/artwork/geometry/transforms';
@@ -34,7 +24,7 @@ const bridge: Drawing = {
 };
 
 const ropeBridge: Drawing = {
-  material: 'stone',
+  material: 'timber',
   foreground: 'water',
   draw: () => [
     opening(generate(17, (index) => rect((index - 8) * 4.4, 31 + (index - 8) ** 2 * 0.17, 0.6, 12))),

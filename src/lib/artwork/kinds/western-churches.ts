@@ -1,28 +1,6 @@
-import {
-  addShade,
-  line,
-  moveLayers,
-  opening,
-  roof,
-  shade,
-  wall,
-  type Drawing,
-  type DrawingsByKind,
-} from '@/lib/artwork/drawing';
+import { addShade, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import {
-  arch,
-  circle,
-  cross,
-  gable,
-  horizontal,
-  pointedArch,
-  pointedDome,
-  polygon,
-  rect,
-  spire,
-  trapezoid,
-} from '@/lib/artwork/geometry/primitives';
+import { arch, circle, cross, gable, horizontal, pointedArch, pointedDome, polygon, rect, spire, trapezoid } from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawTracery } from '@/lib/artwork/parts/european';
 import { drawDomeRibs } from '@/lib/artwork/parts/islamic';

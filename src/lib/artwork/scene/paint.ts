@@ -12,8 +12,8 @@ export function fillShape(shape: Shape, fill: string, fillOpacity = 1): GraphicP
 }
 
 /** `top` and `bottom` are in drawing coordinates. */
-export function fillGradient(shape: Shape, top: number, bottom: number, colors: readonly string[]): GraphicPath {
-  return { d: toPathData(shape), fill: 'none', gradient: { y1: -top, y2: -bottom, colors } };
+export function fillGradient(data: string, top: number, bottom: number, colors: readonly string[]): GraphicPath {
+  return { d: data, fill: 'none', gradient: { y1: -top, y2: -bottom, colors } };
 }
 
 export function paintDrawing({ paths }: CompiledDrawing, { roles }: Palette): GraphicPath[] {

@@ -1,6 +1,10 @@
+import { getShadedSide } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import type { Shape } from '@/lib/artwork/geometry/shape';
-import { move } from '@/lib/artwork/geometry/transforms';
+import { toPathData, type Bounds, type Shape } from '@/lib/artwork/geometry/shape';
+import { generate, move } from '@/lib/artwork/geometry/transforms';
+import type { GraphicPath } from '@/lib/artwork/graphic';
+import { createRandom, type Random } from '@/lib/artwork/random';
+import type { Palette } from '@/lib/artwork/scene/palette';
 
 const OUTLINE_HEIGHT = 30;
 
@@ -26,4 +30,43 @@ export function drawTree(species: TreeSpecies, x: number, y: number, height: num
   treeShapes.set(species, shape);
   const scale = height / OUTLINE_HEIGHT;
   return move(shape, x, y, x > 0 ? -scale : scale);
+}
+
+/** A grove starts at x = 0 and extends to the left for `side` -1, or to the right for `side` 1. */
+function drawGrove(species: TreeSpecies, side: number, random: Random): Shape {
+  return generate(2, (index) => {
+    const x = side * (random(7, 13) + index * random(40, 52));
+    const height = random(26, 34) + index * 7;
+    return [
+      ...drawTree(species, x, 0, height),
+      ...drawTree(species, x + side * height * 0.42, 0.5, height * random(0.58, 0.76)),
+      ...drawTree('shrub', x + side * random(20, 26), 0, random(4, 6)),
+    ];
+  });
+}
+
+const groves = new Map<string, { trees: string; shadedSides: string }>();
+
+function getGrove(species: TreeSpecies, side: number) {
+  const key = `${species}:${side}`;
+  const cached = groves.get(key);
+  if (cached) return cached;
+
+  const shape = drawGrove(species, side, createRandom(key));
+  const grove = { trees: toPathData(shape), shadedSides: toPathData(getShadedSide(shape)) };
+  groves.set(key, grove);
+  return grove;
+}
+
+/** Paints one grove on each side of the monument's `bounds`. */
+export function paintTrees(species: TreeSpecies, bounds: Bounds, palette: Palette, random: Random): GraphicPath[] {
+  return [-1, 1].flatMap((side) => {
+    const { trees, shadedSides } = getGrove(species, side);
+    const x = side < 0 ? bounds.left : bounds.right;
+    const transform = `translate(${x.toFixed(1)} 0) scale(${random(0.85, 1.15).toFixed(2)})`;
+    return [
+      { d: trees, fill: palette.roles.foliage, transform },
+      { d: shadedSides, fill: palette.silhouette, fillOpacity: 0.55, transform },
+    ];
+  });
 }

@@ -1,13 +1,14 @@
 import { path } from '@/lib/artwork/geometry/path';
 import { arc, arch, circle, horizontal, polygon, rect } from '@/lib/artwork/geometry/primitives';
 import type { Point, Shape } from '@/lib/artwork/geometry/shape';
-import { generate, mirror, move, rotate } from '@/lib/artwork/geometry/transforms';
+import { generate, move, rotate } from '@/lib/artwork/geometry/transforms';
 import { createArcBaseline, createStraightBaseline, type TextArea } from '@/lib/artwork/stamp/text-layout';
 
 /** One division of a frame between the title and the drawing. */
 export interface FrameLayout {
   title: TextArea;
-  drawingBox: { bottom: number; width: number; height: number };
+  /** `arcRadius` also keeps the drawing inside a title that curves around the origin. */
+  drawingBox: { bottom: number; width: number; height: number; arcRadius?: number };
   rules: Shape;
 }
 
@@ -38,13 +39,13 @@ function createRoundFrame(outline: Shape, border: Shape): Frame {
     layouts: [
       {
         title: { baselines: [createArcBaseline('top', 34, 205)], maxFontSize: 8.2 },
-        drawingBox: { bottom: -19, width: 54, height: 45 },
-        rules: [...border, ...arc(0, 0, 30.5, 20, 160), ...horizontal(0, -23, 34), ...mirror(circle(32, -19, 0.7))],
+        drawingBox: { bottom: -17, width: 64, height: 46, arcRadius: 30.5 },
+        rules: [...border, ...horizontal(0, -21, 40), ...horizontal(0, -24.4, 20)],
       },
       {
         title: { baselines: [35.4, 28].map((radius) => createArcBaseline('top', radius, 200)), maxFontSize: 6.8 },
-        drawingBox: { bottom: -21, width: 45, height: 40 },
-        rules: [...border, ...horizontal(0, -25, 28), ...mirror(circle(32, -19, 0.7))],
+        drawingBox: { bottom: -20, width: 56, height: 43, arcRadius: 25 },
+        rules: [...border, ...horizontal(0, -24, 28)],
       },
     ],
   };
@@ -53,7 +54,7 @@ function createRoundFrame(outline: Shape, border: Shape): Frame {
 function createRectangularFrame(outline: Shape, border: Shape): Frame {
   const createLayout = (lineHeights: number[], maxFontSize: number, height: number): FrameLayout => ({
     title: { baselines: lineHeights.map((y) => createStraightBaseline(y, 68)), maxFontSize },
-    drawingBox: { bottom: -23, width: 64, height },
+    drawingBox: { bottom: -23, width: 68, height },
     rules: border,
   });
   return {
@@ -91,16 +92,16 @@ function createTicketFrame(): Frame {
 }
 
 function createArchFrame(): Frame {
-  const createLayout = (radii: number[], maxFontSize: number, width: number, height: number): FrameLayout => ({
+  const createLayout = (radii: number[], maxFontSize: number, arcRadius: number): FrameLayout => ({
     title: { baselines: radii.map((radius) => createArcBaseline('top', radius, 205, 3)), maxFontSize },
-    drawingBox: { bottom: -24, width, height },
+    drawingBox: { bottom: -24, width: 72, height: arcRadius + 23, arcRadius },
     rules: arch(0, -40.5, 83, 85),
   });
   return {
     outline: arch(0, -43.5, 89, 91),
     date: { baselines: [createStraightBaseline(-35.4, 56)], maxFontSize: 7.6 },
     tickCenter: [39, -35],
-    layouts: [createLayout([31.5], 8.2, 58, 48), createLayout([33, 25.8], 6.6, 48, 42)],
+    layouts: [createLayout([31.5], 8.2, 29.5), createLayout([33, 25.8], 6.6, 24)],
   };
 }
 

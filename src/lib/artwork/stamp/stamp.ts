@@ -12,6 +12,8 @@ import { fitText } from '@/lib/artwork/stamp/text-layout';
 import type { PlaceKind } from '@/lib/types';
 
 const MAX_TILT_DEGREES = 7;
+/** The lowest y that the ends of an arc title reach. */
+const ARC_TITLE_BOTTOM = -9;
 
 export interface StampOptions {
   place: { id: string; kind: PlaceKind };
@@ -22,12 +24,27 @@ export interface StampOptions {
   isVerified?: boolean;
 }
 
+function getDrawingScale({ bounds, skyline }: CompiledDrawing, box: FrameLayout['drawingBox']): number {
+  const { bottom, width, height, arcRadius = Infinity } = box;
+  const centerX = (bounds.left + bounds.right) / 2;
+  const overlapsTitle = (scale: number) =>
+    skyline.some(([x, y]) => {
+      const stampY = bottom + y * scale;
+      return stampY > ARC_TITLE_BOTTOM && Math.hypot((x - centerX) * scale, stampY) > arcRadius;
+    });
+
+  let scale = Math.min(width / (bounds.right - bounds.left), height / bounds.top);
+  while (overlapsTitle(scale)) scale *= 0.97;
+  return scale;
+}
+
 function paintInInk(
-  { paths, bounds }: CompiledDrawing,
+  drawing: CompiledDrawing,
   box: FrameLayout['drawingBox'],
   { ink, surface }: StampColors,
 ): GraphicPath[] {
-  const scale = Math.min(box.width / (bounds.right - bounds.left), box.height / bounds.top);
+  const { paths, bounds } = drawing;
+  const scale = getDrawingScale(drawing, box);
   const offsetX = (-scale * (bounds.left + bounds.right)) / 2;
   const transform = `translate(${offsetX.toFixed(2)} ${-box.bottom}) scale(${scale.toFixed(4)})`;
 
@@ -39,10 +56,10 @@ function paintInInk(
       case 'wall':
         return [outline, { ...base, fill: surface }];
       case 'foliage':
-        return [outline, { ...base, fill: mixColors(surface, ink, 0.45) }];
-      case 'roof':
       case 'accent':
-        return [{ ...outline, fill: mixColors(surface, ink, 0.85), strokeWidth: 0.5 / scale }];
+        return [outline, { ...base, fill: mixColors(surface, ink, 0.4) }];
+      case 'roof':
+        return [{ ...outline, fill: mixColors(surface, ink, 0.75), strokeWidth: 0.5 / scale }];
       case 'line':
         return [{ ...outline, strokeWidth: 0.35 / scale }];
       case 'shade':
@@ -63,7 +80,7 @@ function paintTick([x, y]: Point, { ink, surface }: StampColors): GraphicPath[] 
 export function createStamp(options: StampOptions, scheme: ColorScheme): Graphic {
   const { place, collectionId, hue, title, dateLabel, isVerified } = options;
   const colors = getStampColors(hue, scheme);
-  const frame = pickItem(FRAME_FACTORIES, createRandom(`frame:${collectionId}`))();
+  const frame = pickItem(FRAME_FACTORIES, createRandom(`outline:${collectionId}`))();
   const tilt = createRandom(`tilt:${place.id}`)(-MAX_TILT_DEGREES, MAX_TILT_DEGREES);
   const { drawingBox, rules, texts } = frame.layouts
     .map((layout) => ({ ...layout, ...fitText(title, layout.title, colors.ink) }))
