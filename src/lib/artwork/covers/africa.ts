@@ -1,4 +1,15 @@
-import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall, type Layer } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Layer,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
 import { arch, circle, ellipse, pointedDome, rect, trapezoid } from '@/lib/artwork/geometry/primitives';
 import { clip, repeat, stack } from '@/lib/artwork/geometry/transforms';

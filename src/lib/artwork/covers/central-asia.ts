@@ -1,6 +1,16 @@
 import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall } from '@/lib/artwork/drawing';
 import { symmetricPath } from '@/lib/artwork/geometry/path';
-import { circle, column, finial, gable, pointedArch, pointedDome, polygon, rect, trapezoid } from '@/lib/artwork/geometry/primitives';
+import {
+  circle,
+  column,
+  finial,
+  gable,
+  pointedArch,
+  pointedDome,
+  polygon,
+  rect,
+  trapezoid,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawChhatri, drawDomeRibs, drawPortal } from '@/lib/artwork/parts/islamic';
 import type { Cover } from '@/lib/artwork/scene/setting';

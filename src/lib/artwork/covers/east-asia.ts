@@ -1,6 +1,31 @@
-import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall, type Layer } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  foliage,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Layer,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { arc, curvedRoof, finial, gable, horizontal, pointedArch, pointedDome, polygon, polyline, rect, steps, trapezoid } from '@/lib/artwork/geometry/primitives';
+import {
+  arc,
+  curvedRoof,
+  finial,
+  gable,
+  horizontal,
+  pointedArch,
+  pointedDome,
+  polygon,
+  polyline,
+  rect,
+  steps,
+  trapezoid,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, move, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawStairway } from '@/lib/artwork/parts/ancient';
 import { drawPrang, drawRoofRibs, drawTorii } from '@/lib/artwork/parts/asian';

@@ -1,6 +1,37 @@
-import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  foliage,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import { arc, arch, battlement, bell, circle, cross, dome, finial, flag, gable, horizontal, masonry, pearDome, polygon, rect, spire, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arc,
+  arch,
+  battlement,
+  bell,
+  circle,
+  cross,
+  dome,
+  finial,
+  flag,
+  gable,
+  horizontal,
+  masonry,
+  pearDome,
+  polygon,
+  rect,
+  spire,
+  steps,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawBaroqueGable, drawCourses, drawCupola, drawTurret } from '@/lib/artwork/parts/european';
 import { drawPencilMinaret } from '@/lib/artwork/parts/islamic';

@@ -1,6 +1,33 @@
-import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall, wrapLayers } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  foliage,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  wrapLayers,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { arch, circle, column, ellipse, gable, horizontal, horseshoeArch, masonry, pointedArch, pointedDome, polygon, rect, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  circle,
+  column,
+  ellipse,
+  gable,
+  horizontal,
+  horseshoeArch,
+  masonry,
+  pointedArch,
+  pointedDome,
+  polygon,
+  rect,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawPortico, drawTown } from '@/lib/artwork/parts/european';
 import type { Cover } from '@/lib/artwork/scene/setting';

@@ -1,6 +1,26 @@
 import { accent, addShade, copyLayers, foliage, line, opening, roof, shade, wall } from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import { arc, arch, boulder, circle, cross, dome, finial, gable, horizontal, horseshoeArch, masonry, pointedArch, polygon, rect, slab, spire, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arc,
+  arch,
+  boulder,
+  circle,
+  cross,
+  dome,
+  finial,
+  gable,
+  horizontal,
+  horseshoeArch,
+  masonry,
+  pointedArch,
+  polygon,
+  rect,
+  slab,
+  spire,
+  steps,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawTrilithon } from '@/lib/artwork/parts/ancient';
 import { drawCourses, drawTown, drawTracery } from '@/lib/artwork/parts/european';

@@ -1,6 +1,30 @@
-import { accent, addShade, copyLayers, foliage, line, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  foliage,
+  line,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import { boulder, circle, ellipse, gable, horizontal, pointedDome, polygon, rect, slab, steps, trapezoid } from '@/lib/artwork/geometry/primitives';
+import {
+  boulder,
+  circle,
+  ellipse,
+  gable,
+  horizontal,
+  pointedDome,
+  polygon,
+  rect,
+  slab,
+  steps,
+  trapezoid,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawPharaoh, drawStairway } from '@/lib/artwork/parts/ancient';
 import { drawTracery } from '@/lib/artwork/parts/european';
@@ -31,6 +55,32 @@ const platformPyramid: Drawing = {
     opening(trapezoid(0, 42, 8, 10, 6.4)),
     drawStairway(18, 42, 10),
     foliage(drawTree('shrub', -47, 14.4, 5), drawTree('shrub', 50, 0, 8)),
+  ],
+};
+
+const roofCombPyramid: Drawing = {
+  material: 'rock',
+  draw: () => [
+    copyLayers(
+      [
+        addShade(
+          wall(
+            generate(5, (index) => trapezoid(0, index * 9, 88 - index * 11, 9, 82 - index * 11)),
+            rect(0, 45, 32, 10),
+          ),
+        ),
+        roof(
+          generate(5, (index) => rect(0, 7.4 + index * 9, 84 - index * 11, 1.6)),
+          trapezoid(0, 55, 36, 8, 26),
+          subtract(rect(0, 63, 20, 13), stack(repeat(rect(0, 65, 2.4, 3.4), 4, 4.4), 2, 5.4)),
+        ),
+        opening(repeat(rect(0, 45, 5, 8), 3, 9)),
+        drawStairway(18, 45, 12),
+      ],
+      [-16, 0, 1.06],
+      [47, 0, 0.42],
+    ),
+    foliage(drawTree('shrub', 28, 0, 9)),
   ],
 };
 
@@ -138,7 +188,7 @@ const stele: Drawing = {
 };
 
 export const ANCIENT_DRAWINGS = {
-  'step-pyramid': [templePyramid, platformPyramid],
+  'step-pyramid': [templePyramid, platformPyramid, roofCombPyramid],
   pyramid: [pyramid],
   'pylon-temple': [pylonTemple],
   colossus: [colossus],

@@ -1,6 +1,31 @@
-import { addShade, foliage, line, moveLayers, opening, roof, shade, wall, wrapLayers, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  addShade,
+  foliage,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  wrapLayers,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { arc, arch, circle, column, ellipse, horizontal, pointedDome, polygon, rect, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arc,
+  arch,
+  circle,
+  column,
+  ellipse,
+  horizontal,
+  pointedDome,
+  polygon,
+  rect,
+  steps,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawPortico } from '@/lib/artwork/parts/european';
 import { drawTree } from '@/lib/artwork/scene/trees';

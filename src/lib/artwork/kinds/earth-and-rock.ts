@@ -1,6 +1,31 @@
-import { addShade, copyLayers, foliage, line, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  addShade,
+  copyLayers,
+  foliage,
+  line,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { arch, boulder, circle, colonnade, ellipse, gable, hill, polygon, rect, slab, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  boulder,
+  circle,
+  colonnade,
+  ellipse,
+  gable,
+  hill,
+  polygon,
+  rect,
+  slab,
+  steps,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, move, repeat, rotate } from '@/lib/artwork/geometry/transforms';
 import { drawCliff } from '@/lib/artwork/parts/ancient';
 import { drawTree } from '@/lib/artwork/scene/trees';

@@ -1,6 +1,30 @@
-import { accent, addShade, line, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  line,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { arch, battlement, curvedRoof, finial, gable, horizontal, masonry, polygon, rect, spire, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  battlement,
+  curvedRoof,
+  finial,
+  gable,
+  horizontal,
+  masonry,
+  polygon,
+  rect,
+  spire,
+  steps,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawRoofRibs, drawTorii } from '@/lib/artwork/parts/asian';
 import { drawCourses } from '@/lib/artwork/parts/european';

@@ -1,6 +1,35 @@
-import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import { arc, arch, bell, circle, cross, dome, gable, horizontal, onionDome, pearDome, pointedDome, polygon, rect, spire, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arc,
+  arch,
+  bell,
+  circle,
+  cross,
+  dome,
+  gable,
+  horizontal,
+  onionDome,
+  pearDome,
+  pointedDome,
+  polygon,
+  rect,
+  spire,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawBaroqueGable, drawCourses, drawCupola } from '@/lib/artwork/parts/european';
 

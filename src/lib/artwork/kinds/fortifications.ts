@@ -1,6 +1,34 @@
-import { accent, addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  foliage,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import { arc, arch, battlement, dome, flag, gable, horizontal, masonry, pointedArch, polygon, rect, spire, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arc,
+  arch,
+  battlement,
+  dome,
+  flag,
+  gable,
+  horizontal,
+  masonry,
+  pointedArch,
+  polygon,
+  rect,
+  spire,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, move, repeat, rotate, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawCourses, drawTurret } from '@/lib/artwork/parts/european';
 import { drawChhatri } from '@/lib/artwork/parts/islamic';

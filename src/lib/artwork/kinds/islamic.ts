@@ -1,5 +1,29 @@
-import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
-import { arch, battlement, dome, finial, horseshoeArch, onionDome, pointedArch, pointedDome, polygon, rect, trapezoid } from '@/lib/artwork/geometry/primitives';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
+import {
+  arch,
+  battlement,
+  dome,
+  finial,
+  horseshoeArch,
+  onionDome,
+  pointedArch,
+  pointedDome,
+  polygon,
+  rect,
+  trapezoid,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawChhatri, drawDomeRibs, drawPortal } from '@/lib/artwork/parts/islamic';
 

@@ -1,4 +1,15 @@
-import { accent, addShade, foliage, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  foliage,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
 import { polygon, rect, trapezoid } from '@/lib/artwork/geometry/primitives';
 import { generate, repeat, stack } from '@/lib/artwork/geometry/transforms';

@@ -1,6 +1,35 @@
-import { accent, addShade, foliage, line, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  foliage,
+  line,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import { arch, circle, colonnade, column, dome, finial, flag, gable, horizontal, pointedArch, pointedDome, polygon, polyline, rect, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  circle,
+  colonnade,
+  column,
+  dome,
+  finial,
+  flag,
+  gable,
+  horizontal,
+  pointedArch,
+  pointedDome,
+  polygon,
+  polyline,
+  rect,
+  steps,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawBaroqueGable } from '@/lib/artwork/parts/european';
 import { drawTree } from '@/lib/artwork/scene/trees';

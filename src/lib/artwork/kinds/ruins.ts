@@ -1,6 +1,34 @@
-import { addShade, copyLayers, foliage, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind, type Layer } from '@/lib/artwork/drawing';
+import {
+  addShade,
+  copyLayers,
+  foliage,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+  type Layer,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
-import { arch, circle, column, ellipse, gable, horizontal, masonry, pointedDome, polygon, rect, slab, steps, trapezoid, vertical } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  circle,
+  column,
+  ellipse,
+  gable,
+  horizontal,
+  masonry,
+  pointedDome,
+  polygon,
+  rect,
+  slab,
+  steps,
+  trapezoid,
+  vertical,
+} from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, move, repeat, rotate, subtract } from '@/lib/artwork/geometry/transforms';
 import { drawStairway } from '@/lib/artwork/parts/ancient';
 import { drawTree } from '@/lib/artwork/scene/trees';

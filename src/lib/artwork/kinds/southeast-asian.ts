@@ -1,6 +1,27 @@
-import { accent, addShade, copyLayers, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  copyLayers,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { arch, circle, column, horizontal, pointedArch, pointedDome, rect, steps } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  circle,
+  column,
+  horizontal,
+  pointedArch,
+  pointedDome,
+  rect,
+  steps,
+} from '@/lib/artwork/geometry/primitives';
 import { mirror, move, repeat } from '@/lib/artwork/geometry/transforms';
 import { drawStairway } from '@/lib/artwork/parts/ancient';
 import { drawChedi, drawPrang } from '@/lib/artwork/parts/asian';

@@ -1,4 +1,14 @@
-import { accent, addShade, foliage, line, opening, roof, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  accent,
+  addShade,
+  foliage,
+  line,
+  opening,
+  roof,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path } from '@/lib/artwork/geometry/path';
 import { circle, dome, flag, pointedArch, rect, slab } from '@/lib/artwork/geometry/primitives';
 import { generate, mirror, repeat, subtract } from '@/lib/artwork/geometry/transforms';

@@ -1,6 +1,28 @@
-import { addShade, line, moveLayers, opening, roof, shade, wall, type Drawing, type DrawingsByKind } from '@/lib/artwork/drawing';
+import {
+  addShade,
+  line,
+  moveLayers,
+  opening,
+  roof,
+  shade,
+  wall,
+  type Drawing,
+  type DrawingsByKind,
+} from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { arch, circle, cross, gable, horizontal, pointedArch, pointedDome, polygon, rect, spire, trapezoid } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  circle,
+  cross,
+  gable,
+  horizontal,
+  pointedArch,
+  pointedDome,
+  polygon,
+  rect,
+  spire,
+  trapezoid,
+} from '@/lib/artwork/geometry/primitives';
 import { mirror, repeat, stack } from '@/lib/artwork/geometry/transforms';
 import { drawTracery } from '@/lib/artwork/parts/european';
 import { drawDomeRibs } from '@/lib/artwork/parts/islamic';
@@ -86,7 +108,7 @@ const basilica: Drawing = {
         roof(symmetricPath('M0 59L23 47V45H19V34L45 24V22H0')),
         wall(symmetricPath('M0 55.6L19 45.6V31L42 22V0')),
         shade(polygon(19, 0, 42, 0, 42, 22, 19, 31), rect(0, 15, 84, 2)),
-        roof(trapezoid(0, 17, 88, 4, 80), cross(0, 59, 7)),
+        roof(trapezoid(0, 17, 88, 4, 80)),
         opening(repeat(arch(0, 0, 7.6, 13.6), 7, 11.2), repeat(arch(0, 27, 4.6, 12), 3, 10), circle(0, 47, 2.6)),
       ],
       -9,

@@ -1,6 +1,16 @@
 import { accent, addShade, line, opening, roof, wall, type Layer } from '@/lib/artwork/drawing';
 import { path, symmetricPath } from '@/lib/artwork/geometry/path';
-import { bell, finial, gable, horizontal, pointedDome, polygon, rect, steps, trapezoid } from '@/lib/artwork/geometry/primitives';
+import {
+  bell,
+  finial,
+  gable,
+  horizontal,
+  pointedDome,
+  polygon,
+  rect,
+  steps,
+  trapezoid,
+} from '@/lib/artwork/geometry/primitives';
 import type { Shape } from '@/lib/artwork/geometry/shape';
 import { generate, mirror, repeat } from '@/lib/artwork/geometry/transforms';
 import { drawCourses } from '@/lib/artwork/parts/european';

@@ -1,6 +1,17 @@
 import { accent, addShade, line, opening, roof, shade, wall, type Layer } from '@/lib/artwork/drawing';
 import { symmetricPath } from '@/lib/artwork/geometry/path';
-import { arch, circle, colonnade, cross, dome, gable, horizontal, rect, steps, trapezoid } from '@/lib/artwork/geometry/primitives';
+import {
+  arch,
+  circle,
+  colonnade,
+  cross,
+  dome,
+  gable,
+  horizontal,
+  rect,
+  steps,
+  trapezoid,
+} from '@/lib/artwork/geometry/primitives';
 import type { Shape } from '@/lib/artwork/geometry/shape';
 import { generate, move, repeat, rotate, stack } from '@/lib/artwork/geometry/transforms';
 
