@@ -1017,7 +1017,7 @@ places:
     locality: { en: Osogbo, uk: Осогбо }
     date: { en: From about the 17th century, uk: Приблизно від XVII ст. }
     country: NG
-    kind: statue
+    kind: jungle-ruins
     backdrop: forest
     lat: 7.75491
     lng: 4.55063

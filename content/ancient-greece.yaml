@@ -151,7 +151,7 @@ places:
     title: { en: Citadel of Mycenae, uk: Цитадель Мікен }
     date: { en: c. 1600–1200 BCE, uk: бл. 1600–1200 до н. е. }
     country: GR
-    kind: gate
+    kind: ruins
     backdrop: mountains
     lat: 37.73083
     lng: 22.75611

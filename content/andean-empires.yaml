@@ -323,7 +323,7 @@ places:
     title: { en: Tiwanaku, uk: Тіуанако }
     date: { en: c. 500–1000 CE, uk: бл. 500–1000 }
     country: BO
-    kind: gate
+    kind: ruins
     backdrop: mountains
     lat: -16.55472
     lng: -68.67333
@@ -563,7 +563,7 @@ places:
     locality: { en: Cusco, uk: Куско }
     date: { en: 15th century, uk: XV ст. }
     country: PE
-    kind: monastery
+    kind: basilica
     backdrop: mountains
     lat: -13.52011
     lng: -71.97572

@@ -433,7 +433,7 @@ places:
     locality: { en: Sinai, uk: Синай }
     date: { en: 548–565, uk: 548–565 }
     country: EG
-    kind: monastery
+    kind: byzantine-church
     backdrop: desert
     lat: 28.55583
     lng: 33.97556
@@ -936,7 +936,7 @@ places:
     locality: { en: Meteora, uk: Метеори }
     date: { en: 14th century, uk: XIV ст. }
     country: GR
-    kind: monastery
+    kind: byzantine-church
     backdrop: mountains
     lat: 39.72633
     lng: 21.62629

@@ -108,7 +108,7 @@ places:
     locality: { en: Kyiv, uk: Київ }
     date: { en: 882; church 1810, uk: 882; церква 1810 }
     country: UA
-    kind: mausoleum
+    kind: domed-church
     backdrop: hills
     lat: 50.44389
     lng: 30.55139

@@ -954,7 +954,7 @@ places:
     locality: { en: Flores, uk: Флорес }
     date: { en: Fell in 1697, uk: здобуто 1697 р. }
     country: GT
-    kind: townhouse
+    kind: jungle-ruins
     backdrop: coast
     lat: 16.92972
     lng: -89.89167

@@ -971,7 +971,7 @@ places:
         sourceUrl: https://commons.wikimedia.org/wiki/File:Peristyle_of_Diocletian%27s_Palace%2C_Split_%2811908116224%29.jpg
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Peristyle_of_Diocletian%27s_Palace%2C_Split_%2811908116224%29.jpg?width=1280
   - id: aula-palatina-trier
-    title: { en: Aula Palatina, uk: Базиліка Костянтина }
+    title: { en: Aula Palatina, uk: Базиліка Константина }
     locality: { en: Trier, uk: Трір }
     date: { en: c. 310 CE, uk: бл. 310 }
     country: DE
@@ -987,7 +987,7 @@ places:
         enthroned in the apse, and the favoured few knelt to kiss his purple robe. Augustus had posed as a citizen among
         citizens; three centuries later nobody saw any need for the pretence.
       uk: >-
-        Імператори тепер жили ближче до кордонів, і Трір на Мозелі став столицею. Костянтин, якого 306 року проголосило
+        Імператори тепер жили ближче до кордонів, і Трір на Мозелі став столицею. Константин, якого 306 року проголосило
         правителем батькове військо, давав аудієнції в цій залі завдовжки 67 метрів і заввишки близько 30. Стіни вкривав
         мармур, під підлогою йшло гаряче повітря. Прохачі долали всю залу, наближаючись до постаті на троні в апсиді, а
         обрані ставали навколішки й цілували пурпурові шати. Август удавав громадянина серед громадян; через три
@@ -1017,7 +1017,7 @@ places:
         url: https://en.wikipedia.org/wiki/Aula_Palatina
     works: [ward-perkins, potter-2004]
   - id: arch-of-constantine
-    title: { en: Arch of Constantine, uk: Арка Костянтина }
+    title: { en: Arch of Constantine, uk: Арка Константина }
     locality: { en: Rome, uk: Рим }
     date: { en: 315 CE, uk: '315' }
     country: IT
@@ -1033,10 +1033,10 @@ places:
         the sculpture was taken from monuments of Trajan, Hadrian and Marcus Aurelius, with heads recut as the new
         rulers. Constantine seldom came to see it. In 330 he dedicated a capital of his own on the Bosporus.
       uk: >-
-        У 312 році Костянтин розбив свого суперника Максенція біля Мульвійського мосту й згодом приписав перемогу Богові
+        У 312 році Константин розбив свого суперника Максенція біля Мульвійського мосту й згодом приписав перемогу Богові
         християн. Сенат, іще здебільшого язичницький, мусив дібрати для цього слова. Напис повідомляє, що імператор
         переміг «з натхнення божества», не уточнюючи якого, а хреста на арці немає ніде. Значну частину скульптур узяли
-        з пам’ятників Траяна, Адріана й Марка Аврелія, перетесавши голови на портрети нових правителів. Костянтин бував
+        з пам’ятників Траяна, Адріана й Марка Аврелія, перетесавши голови на портрети нових правителів. Константин бував
         тут рідко. У 330 році він освятив власну столицю на Босфорі.
     lookFor:
       en: >-

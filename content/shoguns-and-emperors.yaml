@@ -848,7 +848,7 @@ places:
     locality: { en: Nagasaki, uk: Наґасакі }
     date: { en: '1636', uk: '1636' }
     country: JP
-    kind: townhouse
+    kind: timber-hall
     backdrop: coast
     lat: 32.74346
     lng: 129.87299

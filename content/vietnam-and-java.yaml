@@ -378,7 +378,7 @@ places:
     locality: { en: Near Yogyakarta, uk: поблизу Джок’якарти }
     date: { en: 8th–9th centuries, uk: VIII–IX ст. }
     country: ID
-    kind: gate
+    kind: ruins
     backdrop: hills
     lat: -7.77000
     lng: 110.48889

@@ -267,7 +267,7 @@ places:
     locality: { en: Inner Hebrides, uk: Внутрішні Гебриди }
     date: { en: raided 795–825, uk: набіги 795–825 }
     country: GB
-    kind: monastery
+    kind: basilica
     backdrop: coast
     lat: 56.33500
     lng: -6.39138
