@@ -64,6 +64,7 @@ h2,
 
 h1 {
   font-size: clamp(1.5rem, 7.5vw, 1.875rem);
+  text-wrap: balance;
 }
 
 a,

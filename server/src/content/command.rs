@@ -1,16 +1,12 @@
 //! The `content` subcommands.
 
 use std::path::PathBuf;
-use std::time::Duration;
 
-use anyhow::Context;
 use sqlx::PgPool;
-use sqlx::postgres::PgPoolOptions;
 
 use super::{PublishError, diff_content, export_content, generate_json_schema, publish_content, validate_content};
+use crate::database::{DatabaseConfig, connect_database, ensure_migrated};
 use crate::storage::{Storage, StorageConfig};
-
-const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 
 #[derive(clap::Subcommand)]
 pub enum Command {
@@ -37,9 +33,8 @@ pub struct DirectoryArgs {
 pub struct DatabaseArgs {
     #[command(flatten)]
     content: DirectoryArgs,
-    /// PostgreSQL's address
-    #[arg(long, env = "DATABASE_URL", hide_env_values = true)]
-    database_url: String,
+    #[command(flatten)]
+    config: DatabaseConfig,
 }
 
 #[derive(clap::Args)]
@@ -61,8 +56,9 @@ pub struct PublishArgs {
 
 impl DatabaseArgs {
     async fn connect(&self) -> anyhow::Result<PgPool> {
-        let options = PgPoolOptions::new().acquire_timeout(CONNECT_TIMEOUT);
-        options.connect(&self.database_url).await.context("cannot connect to PostgreSQL at DATABASE_URL")
+        let pool = connect_database(&self.config).await?;
+        ensure_migrated(&pool).await?;
+        Ok(pool)
     }
 }
 

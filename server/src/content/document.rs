@@ -5,6 +5,7 @@ use std::collections::BTreeMap;
 use schemars::JsonSchema;
 use serde::{Deserialize, Serialize, Serializer};
 use serde_json::{Value, json};
+use serde_saphyr::{FlowMap, FoldStr};
 
 use super::formats::{COUNTRY, HTTP_URL, IMAGE_FILE, MONTH, SLUG};
 use super::hash::compute_hash;
@@ -36,6 +37,7 @@ pub struct CollectionDocument {
     /// Id of a place in one of this collection's chapters.
     pub cover: String,
     /// 70 to 120 words that pose the story.
+    #[serde(serialize_with = "serialize_folded")]
     pub intro: LocalizedText,
     #[schemars(length(min = 1))]
     pub chapters: Vec<Chapter>,
@@ -56,6 +58,7 @@ pub struct Chapter {
     #[serde(serialize_with = "serialize_inline")]
     pub title: LocalizedText,
     /// One or two sentences.
+    #[serde(serialize_with = "serialize_folded")]
     pub summary: LocalizedText,
     /// Place ids in story order. A place may be defined in another file.
     #[schemars(length(min = 1))]
@@ -89,13 +92,15 @@ pub struct Place {
     #[schemars(range(min = -180, max = 180))]
     pub lng: f64,
     /// 60 to 110 words on why the place matters at this point of the story.
+    #[serde(serialize_with = "serialize_folded")]
     pub role: LocalizedText,
     /// One sentence on what to look for when standing there.
+    #[serde(serialize_with = "serialize_folded")]
     pub look_for: LocalizedText,
     #[serde(skip_serializing_if = "Option::is_none")]
     pub uncertainty: Option<UncertaintyLabel>,
     /// What was rebuilt, and when. Its presence sets the Reconstructed label.
-    #[serde(skip_serializing_if = "Option::is_none")]
+    #[serde(default, skip_serializing_if = "Option::is_none", serialize_with = "serialize_folded")]
     pub reconstruction: Option<LocalizedText>,
     #[serde(skip_serializing_if = "Option::is_none")]
     pub access: Option<AccessNote>,
@@ -113,6 +118,7 @@ pub struct Place {
 pub struct UncertaintyLabel {
     pub level: UncertaintyLevel,
     /// Exactly what is doubted.
+    #[serde(serialize_with = "serialize_folded")]
     pub note: LocalizedText,
 }
 
@@ -132,6 +138,7 @@ pub struct AccessNote {
     /// The latest month, as YYYY-MM, in which the note is known to hold.
     #[schemars(pattern(MONTH.pattern))]
     pub as_of: String,
+    #[serde(serialize_with = "serialize_folded")]
     pub note: LocalizedText,
 }
 
@@ -184,5 +191,12 @@ pub fn format_file_name(collection_id: &str) -> String {
 
 /// Writes a short text on one YAML line, as `{ en: …, uk: … }`.
 fn serialize_inline<S: Serializer>(value: &impl Serialize, serializer: S) -> Result<S::Ok, S::Error> {
-    serde_saphyr::FlowMap(value).serialize(serializer)
+    FlowMap(value).serialize(serializer)
+}
+
+/// Writes a long text as folded blocks. The serializer alone would put any text with a colon on one quoted line.
+fn serialize_folded<S: Serializer>(text: &impl Serialize, serializer: S) -> Result<S::Ok, S::Error> {
+    let text = json!(text);
+    let translations = ["en", "uk"].into_iter().filter_map(|code| Some((code, FoldStr(text[code].as_str()?))));
+    serializer.collect_map(translations)
 }

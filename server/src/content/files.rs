@@ -64,6 +64,8 @@ fn read_document(directory: &Path, name: &str, problems: &mut Problems) -> Optio
 
 fn read_yaml(path: &Path) -> anyhow::Result<Value> {
     let text = String::from_utf8(fs::read(path)?).context("the file is not UTF-8; save it with the UTF-8 encoding")?;
+    // Pasting from a web page or a word processor brings no-break spaces, which YAML does not treat as whitespace.
+    let text = text.replace('\u{a0}', " ");
     // Without `strict_booleans`, the country code NO is read as false.
     let options = serde_saphyr::options! {
         strict_booleans: true,

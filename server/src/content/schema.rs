@@ -13,6 +13,8 @@ use super::problems::FileReporter;
 
 /// Seven decimal places of a degree are about 1 cm, and survive every conversion between text and `f64`.
 const DECIMAL_SCALE: f64 = 1e7;
+/// The combining breve and diaeresis. A decomposed й or ї looks right but does not match the typed letter.
+const DECOMPOSED_MARKS: [char; 2] = ['\u{306}', '\u{308}'];
 
 static INLINED_SCHEMA: LazyLock<Value> = LazyLock::new(|| {
     let settings = SchemaSettings::draft07().with(|settings| settings.inline_subschemas = true);
@@ -30,9 +32,9 @@ pub fn normalize_document(document: &mut Value, reporter: &mut FileReporter) {
     normalize_value(document, &INLINED_SCHEMA, "", reporter);
 }
 
-/// Every text is one paragraph, so line breaks and blank lines in a file carry no meaning. No-break spaces are kept.
+/// Every text is one paragraph, so line breaks and blank lines in a file carry no meaning.
 pub fn collapse_whitespace(text: &str) -> String {
-    text.trim().split_ascii_whitespace().collect::<Vec<_>>().join(" ")
+    text.split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
 fn normalize_value(value: &mut Value, schema: &Value, path: &str, reporter: &mut FileReporter) {
@@ -114,6 +116,8 @@ fn check_string(text: &str, schema: &Value, path: &str, reporter: &mut FileRepor
     let is_corrupt = |character: &char| character.is_control() || *character == char::REPLACEMENT_CHARACTER;
     if let Some(character) = text.chars().find(is_corrupt) {
         reporter.add_error(path, format!("contains the unprintable character U+{:04X}", u32::from(character)));
+    } else if text.contains(DECOMPOSED_MARKS) {
+        reporter.add_error(path, "contains a decomposed letter (Unicode NFD), such as й or ї; convert the text to NFC");
     } else if !variants.is_empty() && !variants.contains(&text) {
         reporter.add_error(path, format!("{text:?} is not one of {}", variants.join(", ")));
     } else if let Some(format) = format.filter(|format| !(format.is_match)(text)) {

@@ -75,7 +75,7 @@ const ENGLISH: Messages = Messages {
     not_found_title: "Not found",
     not_found_body: "There is no passport at this link. Check the address, or ask its owner for a new link.",
     sign_in_title: "Sign in to Vikha",
-    sign_in_prompt: "Continue on the phone where you asked to sign in.",
+    sign_in_prompt: "Continue on the phone where you started signing in.",
     open_app: "Open Vikha",
     code_hint: "On another device? Type the code from the e-mail into the app instead.",
     expired_link_title: "This link no longer works",

@@ -18,7 +18,7 @@
     </style>
   </head>
   <body style="margin: 0; padding: 24px 12px; background: #f7f7f7">
-    <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0"
+    <table role="main" align="center" width="100%" cellpadding="0" cellspacing="0"
       style="max-width: 440px; font: 15px/22px Inter, -apple-system, 'Segoe UI', Roboto, Arial, sans-serif">
       <tr>
         <td class="card"
