@@ -31,10 +31,10 @@ export function hasDownload(collectionId: string): boolean {
   return useDownloads.getState().downloads.some((download) => download.collectionId === collectionId);
 }
 
-export function addDownload(collectionId: string, totalBytes: number): void {
+export function addDownload(collectionId: string): void {
   if (hasDownload(collectionId)) return;
   useDownloads.setState(({ downloads }) => ({
-    downloads: [...downloads, { collectionId, totalBytes, downloadedBytes: 0 }],
+    downloads: [...downloads, { collectionId, totalBytes: 0, downloadedBytes: 0 }],
   }));
 }
 

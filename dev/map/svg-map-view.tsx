@@ -1,0 +1,3 @@
+export function SvgMapView() {
+  return null;
+}

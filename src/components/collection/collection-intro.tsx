@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { ContentText } from '@/components/content/content-text';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { LocalizedText } from '@/lib/types';
+
+export function CollectionIntro({ intro }: { intro: LocalizedText }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <YStack gap={2}>
+      <ContentText variant="reading" numberOfLines={isExpanded ? undefined : 3} value={intro} />
+      <Touchable aria-expanded={isExpanded} hitSlop={12} onPress={() => setIsExpanded(!isExpanded)}>
+        <Text variant="bodyStrong" color="$accent">
+          {t(isExpanded ? 'collection.less' : 'collection.more')}
+        </Text>
+      </Touchable>
+    </YStack>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Text as InlineText } from 'tamagui';
+
+import { Text, type TextProps } from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-formatters';
+import { resolveText } from '@/lib/localized-text';
+import type { Language, LocalizedText } from '@/lib/types';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+function LanguageTag({ language }: { language: Language }) {
+  const { t } = useTranslation();
+  const label = t(language === 'en' ? 'common.onlyInEnglish' : 'common.onlyInUkrainian');
+  // On a phone, nested text takes no padding, and a line height of its own would apply to the whole paragraph.
+  return (
+    <>
+      <InlineText fontFamily="$strong" fontSize={11} aria-label={label} role="img" color="$muted" bg="$surfaceVariant">
+        {NO_BREAK_SPACE + language.toUpperCase() + NO_BREAK_SPACE}
+      </InlineText>{' '}
+    </>
+  );
+}
+
+/** Catalog text in the user's language, or in the other one after a small "EN" or "UK" tag. */
+export function ContentText({ value, ...textProps }: { value: LocalizedText } & Omit<TextProps, 'children'>) {
+  const { text, fallbackLanguage } = resolveText(value, useLanguage());
+  return (
+    <Text {...textProps}>
+      {fallbackLanguage && <LanguageTag language={fallbackLanguage} />}
+      {text}
+    </Text>
+  );
+}

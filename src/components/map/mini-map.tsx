@@ -1,0 +1,4 @@
+import type { CatalogPlace } from '@/lib/types';
+export function MiniMap(_: { place: CatalogPlace; collectionId?: string }) {
+  return null;
+}

@@ -1,0 +1,24 @@
+import { Text } from '@/components/ui/text';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { PlaceDistance } from '@/lib/distance';
+import type { CatalogPlace } from '@/lib/types';
+
+import { PlaceRow } from './place-row';
+
+/** A place's row with its collection and how far away it is. */
+export function DistanceRow({ place, distanceKm }: PlaceDistance<CatalogPlace>) {
+  const { formatText, formatDistance } = useFormatters();
+  const collection = useCatalog().collectionById.get(place.collectionId);
+  return (
+    <PlaceRow
+      place={place}
+      meta={collection && formatText(collection.title)}
+      status={
+        <Text variant="metaStrong" color="$accent">
+          {formatDistance(distanceKm)}
+        </Text>
+      }
+    />
+  );
+}

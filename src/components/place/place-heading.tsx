@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { ContentText } from '@/components/content/content-text';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { StoryPosition } from '@/lib/catalog-index';
+import { computeDistanceKm } from '@/lib/distance';
+import { joinMeta } from '@/lib/localized-text';
+import { formatChapterNumeral } from '@/lib/roman-numeral';
+import type { CatalogPlace } from '@/lib/types';
+import { useLocation } from '@/store/use-location';
+
+import { EvidenceLabels } from './evidence-labels';
+
+export function PlaceHeading({ place, story }: { place: CatalogPlace; story: StoryPosition | null }) {
+  const { t } = useTranslation();
+  const { formatText, formatCountry, formatDistance } = useFormatters();
+  const fix = useLocation((state) => state.fix);
+  const country = formatCountry(place.country);
+  const location = place.locality ? `${formatText(place.locality)}, ${country}` : country;
+  const distance = fix && t('place.distanceAway', { distance: formatDistance(computeDistanceKm(fix, place)) });
+
+  return (
+    <YStack gap={10} px={4} pt={4}>
+      <YStack gap={2}>
+        {story && (
+          <Touchable
+            role="link"
+            hitSlop={{ top: 4, bottom: 22 }}
+            onPress={() => router.dismissTo(`/collections/${story.collection.id}`)}
+          >
+            <Text variant="metaStrong" color="$accent">
+              {joinMeta(
+                formatText(story.collection.title),
+                t('place.chapter', { numeral: formatChapterNumeral(story.chapterIndex) }),
+              )}
+            </Text>
+          </Touchable>
+        )}
+        <ContentText variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.5} value={place.title} />
+        <Text variant="meta">{joinMeta(formatText(place.date), location, distance)}</Text>
+      </YStack>
+      <EvidenceLabels place={place} />
+    </YStack>
+  );
+}

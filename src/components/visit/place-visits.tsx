@@ -1,0 +1,4 @@
+import type { CatalogPlace } from '@/lib/types';
+export function PlaceVisits(_: { place: CatalogPlace }) {
+  return null;
+}
