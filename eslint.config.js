@@ -22,7 +22,7 @@ function restrictImports(...patterns) {
 
 module.exports = defineConfig([
   globalIgnores([
-    'dist',
+    '**/dist',
     'server',
     '.data',
     'screenshots',
