@@ -69,7 +69,12 @@ export const tamaguiConfig = createTamagui({
     radius: { label: 7, card: 12, sheet: 22, pill: 999, true: 12 },
     zIndex: { true: 0 },
   }),
-  settings: { defaultFont: 'body', onlyAllowShorthands: true, styleCompat: 'react-native' },
+  settings: {
+    defaultFont: 'body',
+    defaultPosition: 'relative',
+    onlyAllowShorthands: true,
+    styleCompat: 'react-native',
+  },
 });
 
 type AppConfig = typeof tamaguiConfig;

@@ -5,6 +5,8 @@ for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'Rela
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.vikha.test';
 
+globalThis.WebSocket = jest.fn(() => ({ send: jest.fn(), close: jest.fn() }));
+
 // Without its native module, MMKV keeps its data in memory.
 jest.mock('react-native-nitro-modules', () => ({}));
 // As on a device, opening the same id twice gives the same data.

@@ -13,8 +13,10 @@ export { expect };
 const SHEET_VARIANT_NAMES = ['390-light-en', '390-dark-uk', '320-light-uk', '390-light-en-large-text'];
 const SHEET_GAP = 16;
 
-/** The browser's own report of a request that failed, which the offline and error states cause on purpose. */
-const NETWORK_FAILURE_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+/** The browser's reports of requests that fail on purpose, and FlashList's note that a browser has no native driver. */
+const EXPECTED_MESSAGE = /^(Failed to load resource|WebSocket connection to|Animated: `useNativeDriver`)/;
+
+const CAPTURED_VARIANTS = VARIANTS.filter(({ name }) => !process.env.SHEETS_ONLY || SHEET_VARIANT_NAMES.includes(name));
 
 async function writeSheet(images: Buffer[], outputPath: string) {
   await sharp(images, { join: { across: images.length, shim: SHEET_GAP, background: '#8A8A8A' } }).toFile(outputPath);
@@ -36,7 +38,7 @@ export const test = base.extend<{ captureState: (name: string) => Promise<void> 
     const consoleProblems = new Set<string>();
     page.on('pageerror', (error) => consoleProblems.add(error.message));
     page.on('console', (message) => {
-      const isProblem = ['error', 'warning'].includes(message.type()) && !NETWORK_FAILURE_MESSAGE.test(message.text());
+      const isProblem = ['error', 'warning'].includes(message.type()) && !EXPECTED_MESSAGE.test(message.text());
       if (isProblem) consoleProblems.add(message.text().slice(0, 300));
     });
     const devTools = await page.context().newCDPSession(page);
@@ -45,7 +47,7 @@ export const test = base.extend<{ captureState: (name: string) => Promise<void> 
       const outputDirectory = `screenshots/${project.name}/${name}`;
       mkdirSync(outputDirectory, { recursive: true });
       const images = new Map<string, Buffer>();
-      for (const variant of VARIANTS) {
+      for (const variant of CAPTURED_VARIANTS) {
         await applyVariant(page, devTools, variant);
         images.set(variant.name, await page.screenshot({ path: `${outputDirectory}/${variant.name}.png` }));
       }

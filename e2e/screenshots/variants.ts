@@ -24,17 +24,16 @@ function setDeviceLanguage(language: string) {
   window.dispatchEvent(new Event('languagechange'));
 }
 
-/** Scales the type scale's CSS variables. A browser ignores `maxFontSizeMultiplier`, so this is harsher than a phone. */
+/** Scales text as a phone does. `maxFontSizeMultiplier` never reaches the DOM, so it is read from React's tree. */
 function setTextScale(textScale: number) {
-  document.getElementById('text-scale')?.remove();
-  if (textScale === 1) return;
-  const typeScaleVariable = /(--f-(?:size|lineHeight)-\w+): ?([\d.]+)px/g;
-  const textContent = [...document.styleSheets]
-    .flatMap((sheet) => [...sheet.cssRules].map((rule) => rule.cssText))
-    .filter((rule) => rule.match(typeScaleVariable))
-    .map((rule) => rule.replace(typeScaleVariable, (_, name, size) => `${name}: ${size * textScale}px !important`))
-    .join('\n');
-  document.body.append(Object.assign(document.createElement('style'), { id: 'text-scale', textContent }));
+  function findMaxMultiplier(element: Element) {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    return fiber?.memoizedProps.maxFontSizeMultiplier ?? Infinity;
+  }
+  for (const element of document.querySelectorAll<HTMLElement>('.is_Text:not(.is_Text *), input, textarea')) {
+    element.style.zoom = String(Math.min(textScale, findMaxMultiplier(element)));
+  }
 }
 
 /** Changes the device's settings under the running app, so that one flow reaches a state in every variant. */

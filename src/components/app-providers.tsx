@@ -2,8 +2,8 @@ import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { Appearance, useColorScheme } from 'react-native';
+import { useEffect, useLayoutEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { TamaguiProvider } from 'tamagui';
@@ -24,11 +24,17 @@ function CatalogProvider({ children }: { children: ReactNode }) {
   return <CatalogContext value={data ? indexCatalog(data) : null}>{children}</CatalogContext>;
 }
 
+function subscribeToColorScheme(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 /** Applies the language and appearance that the user chose, or else the device's. */
 function PreferencesProvider({ children }: { children: ReactNode }) {
   const { language: languagePreference, appearance } = usePreferences();
   const language = resolveLanguage(languagePreference, useLocales()[0]?.languageCode);
-  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemTheme =
+    useSyncExternalStore(subscribeToColorScheme, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
   const theme = appearance === 'system' ? systemTheme : appearance;
 
   useEffect(() => void i18n.changeLanguage(language), [language]);

@@ -80,12 +80,9 @@ export function CollectionScreen({ collection }: { collection: CatalogCollection
         stickyHeaderIndices={outline.flatMap(({ type }, index) => (type === 'chapter' ? index : []))}
         stickyHeaderConfig={{ offset: barHeight }}
         onScroll={handleScroll}
-        ListHeaderComponent={
-          // The sticky offset also pushes the content down, and the image belongs under the bar.
-          <View mt={-barHeight}>
-            <CollectionHeader progress={progress} imageHeight={imageHeight} />
-          </View>
-        }
+        ListHeaderComponent={<CollectionHeader progress={progress} imageHeight={imageHeight} />}
+        // Cancels the gap that FlashList leaves under the header for the sticky offset.
+        ListHeaderComponentStyle={{ marginBottom: -barHeight }}
       />
     </YStack>
   );

@@ -2,6 +2,7 @@ import { styled, Text as TamaguiText, type GetProps } from 'tamagui';
 
 export const Text = styled(TamaguiText, {
   color: '$text',
+  text: 'left',
   variants: {
     variant: {
       title: { fontFamily: '$heading', fontSize: '$title', lineHeight: '$title' },

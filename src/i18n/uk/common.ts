@@ -38,7 +38,7 @@ export const common: UkrainianMessages<typeof english> = {
   placeCount_few: '{{count}} місця',
   placeCount_many: '{{count}} місць',
   placeCount_other: '{{count}} місця',
-  visitedOfTotal: 'відвідано {{visited}} з {{total}}',
+  visitedOfTotal: 'відвідано {{visited}}\u00a0з\u00a0{{total}}',
   onlyInEnglish: 'Лише англійською',
   onlyInUkrainian: 'Лише українською',
   meters: '{{value}} м',
