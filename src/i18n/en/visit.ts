@@ -1,1 +1,6 @@
-export const visit = {};
+export const visit = {
+  stamp: 'Stamp: {{title}}, {{date}}',
+  verifiedStamp: 'Stamp: {{title}}, {{date}}, confirmed by location',
+  photo: 'Your photo',
+  photoUnavailable: 'The photo will load when you are online',
+};
