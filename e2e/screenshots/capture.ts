@@ -12,6 +12,7 @@ export { expect };
 /** The variants that each state's overview sheet shows side by side. */
 const SHEET_VARIANT_NAMES = ['390-light-en', '390-dark-uk', '320-light-uk', '390-light-en-large-text'];
 const SHEET_GAP = 16;
+const HIDE_DEV_PANEL = '[data-testid="dev-panel-handle"] { display: none !important }';
 
 /** The browser's reports of requests that fail on purpose, and FlashList's note that a browser has no native driver. */
 const EXPECTED_MESSAGE = /^(Failed to load resource|WebSocket connection to|Animated: `useNativeDriver`)/;
@@ -49,7 +50,10 @@ export const test = base.extend<{ captureState: (name: string) => Promise<void> 
       const images = new Map<string, Buffer>();
       for (const variant of CAPTURED_VARIANTS) {
         await applyVariant(page, devTools, variant);
-        images.set(variant.name, await page.screenshot({ path: `${outputDirectory}/${variant.name}.png` }));
+        images.set(
+          variant.name,
+          await page.screenshot({ path: `${outputDirectory}/${variant.name}.png`, style: HIDE_DEV_PANEL }),
+        );
       }
       await writeSheet(
         SHEET_VARIANT_NAMES.map((variantName) => images.get(variantName)!),
