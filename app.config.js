@@ -3,8 +3,7 @@ const { ios: permissionTexts } = require('./locales/en.json');
 
 const APPLICATION_ID = 'app.vikha';
 
-/** Builds the Expo config for a server at `apiUrl`. The dev project calls this with a plain HTTP address. */
-function createAppConfig(apiUrl) {
+function createAppConfig({ isDevelopment }) {
   return {
     name: 'Vikha',
     slug: 'vikha',
@@ -15,14 +14,21 @@ function createAppConfig(apiUrl) {
     userInterfaceStyle: 'automatic',
     icon: `${__dirname}/assets/icon.png`,
     locales: { en: require('./locales/en.json'), uk: require('./locales/uk.json') },
-    ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopment } },
+    },
     android: {
       package: APPLICATION_ID,
+      // The storage permissions stay: expo-image-picker needs them for the camera before Android 10.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: { foregroundImage: `${__dirname}/assets/adaptive-icon.png`, backgroundColor: '#B5381F' },
     },
     plugins: [
       'expo-router',
       'expo-web-browser',
+      ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
       ['expo-localization', { supportedLocales: ['en', 'uk'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
@@ -63,5 +69,18 @@ function createAppConfig(apiUrl) {
   };
 }
 
-module.exports = () => createAppConfig(process.env.EXPO_PUBLIC_API_URL);
+function createProductionConfig() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the server's https:// address in a production build, but it is "${apiUrl}". ` +
+        'For development, run `npm run dev`.',
+    );
+  }
+  return createAppConfig({ isDevelopment: false });
+}
+
+// APP_VARIANT=development builds the native development client, which reaches the dev server over plain HTTP.
+module.exports = () =>
+  process.env.APP_VARIANT === 'development' ? createAppConfig({ isDevelopment: true }) : createProductionConfig();
 module.exports.createAppConfig = createAppConfig;

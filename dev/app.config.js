@@ -1,6 +1,6 @@
 const { createAppConfig } = require('../app.config');
 
-const config = createAppConfig();
+const config = createAppConfig({ isDevelopment: true });
 
 module.exports = {
   ...config,
