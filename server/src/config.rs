@@ -8,15 +8,13 @@ use ipnet::IpNet;
 use lettre::Address;
 use url::Url;
 
-const MIN_SECRET_LENGTH: usize = 32;
-
 #[derive(clap::Args, Clone)]
 pub struct Config {
     /// The address at which phones and browsers reach this server
     #[arg(long, env, value_parser = parse_http_url)]
     pub public_url: Url,
     /// The key that signs session tokens: at least 32 characters, the same on every instance
-    #[arg(long, env, hide_env_values = true, value_parser = parse_secret)]
+    #[arg(long, env, hide_env_values = true)]
     pub session_secret: String,
     /// The operator's address, shown on the privacy, terms and account deletion pages
     #[arg(long, env)]
@@ -47,11 +45,6 @@ fn parse_http_url(value: &str) -> anyhow::Result<Url> {
     ensure!(matches!(url.scheme(), "http" | "https"), "must start with http:// or https://");
     ensure!(url.query().is_none() && url.fragment().is_none(), "must have no query or fragment");
     Ok(url)
-}
-
-fn parse_secret(value: &str) -> anyhow::Result<String> {
-    ensure!(value.len() >= MIN_SECRET_LENGTH, "must have at least {MIN_SECRET_LENGTH} characters");
-    Ok(value.to_owned())
 }
 
 fn parse_network(value: &str) -> anyhow::Result<IpNet> {

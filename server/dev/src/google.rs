@@ -131,7 +131,6 @@ async fn get_userinfo(
     let hosted_domain = email.ends_with(WORKSPACE_DOMAIN).then_some(WORKSPACE_DOMAIN);
     Ok(Json(json!({
         "sub": format!("subject-of-{email}"),
-        "name": "Test Traveller",
         "email": email,
         "email_verified": true,
         "hd": hosted_domain,

@@ -6,3 +6,4 @@ mod personas;
 pub mod sessions;
 pub mod storage;
 pub mod store;
+pub mod test_database;

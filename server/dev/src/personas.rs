@@ -53,7 +53,7 @@ const NOTES: [&str; 5] = [
 ];
 
 impl Persona {
-    pub fn get_display_name(self) -> &'static str {
+    fn get_display_name(self) -> &'static str {
         match self {
             Self::Traveller => "Test Traveller",
             Self::Subscriber => "Test Subscriber",
@@ -68,6 +68,11 @@ pub async fn populate_account(
     user_id: Uuid,
     persona: Persona,
 ) -> ApiResult<()> {
+    sqlx::query("UPDATE users SET display_name = $2 WHERE id = $1")
+        .bind(user_id)
+        .bind(persona.get_display_name())
+        .execute(&mut **transaction)
+        .await?;
     let list_collections = |tier| snapshot.collections.iter().filter(|item| item.header.tier == tier).collect();
     match persona {
         Persona::Traveller => add_trips(transaction, user_id, list_collections(Tier::Free), &TRAVELLER_TRIPS).await,

@@ -32,7 +32,6 @@ async fn create_test_session(
     let identity = Identity {
         email: Some(parse_email_address(&body.email)?.to_string()),
         google_subject: None,
-        display_name: body.persona.map(|persona| persona.get_display_name().to_owned()),
         language: Language::En,
     };
     let mut transaction = state.pool.begin().await?;

@@ -27,11 +27,10 @@ pub struct User {
     share_link: Option<ShareLink>,
 }
 
-/// What a sign-in has proven. `display_name` and `language` apply only to a new account.
+/// What a sign-in has proven. `language` applies only to a new account.
 pub struct Identity {
     pub email: Option<String>,
     pub google_subject: Option<String>,
-    pub display_name: Option<String>,
     pub language: Language,
 }
 
@@ -44,12 +43,11 @@ pub async fn find_or_create_user(connection: &mut PgConnection, identity: &Ident
         return Ok(user_id);
     }
     sqlx::query_scalar!(
-        "INSERT INTO users (email, google_subject, display_name, language) VALUES ($1, $2, $3, $4)
+        "INSERT INTO users (email, google_subject, language) VALUES ($1, $2, $3)
          ON CONFLICT (email) DO UPDATE SET google_subject = coalesce(excluded.google_subject, users.google_subject)
          RETURNING id",
         identity.email,
         identity.google_subject,
-        identity.display_name,
         identity.language as Language,
     )
     .fetch_one(connection)

@@ -10,7 +10,6 @@ use super::google_client::{GoogleClient, GoogleProfile};
 use super::pkce::validate_challenge;
 use super::redirect::{build_app_url, resolve_redirect_uri};
 use super::{SIGN_IN_LIFETIME, limit_client_sign_ins};
-use crate::account::user::normalize_display_name;
 use crate::content::types::Language;
 use crate::error::{ApiError, ApiResult};
 use crate::http::client_address::ClientAddress;
@@ -136,20 +135,16 @@ async fn create_link_token(
     profile: &GoogleProfile,
 ) -> sqlx::Result<String> {
     let link_token = generate_token(SECRET_TOKEN_LENGTH);
-    // The display name can become public, and Google's name is the address when the account has no other.
-    let name = profile.name.as_deref().filter(|name| !name.contains('@'));
-    let display_name = name.and_then(|name| normalize_display_name(name).ok().flatten());
     sqlx::query!(
         "INSERT INTO sign_in_requests
-             (link_token_hash, code_challenge, redirect_uri, language, google_subject, email, display_name, expires_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8)",
+             (link_token_hash, code_challenge, redirect_uri, language, google_subject, email, expires_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7)",
         hash_token(&link_token),
         authorization.code_challenge,
         authorization.redirect_uri,
         authorization.language as Language,
         profile.subject,
         profile.get_authoritative_email(),
-        display_name,
         Utc::now() + SIGN_IN_LIFETIME,
     )
     .execute(&state.pool)

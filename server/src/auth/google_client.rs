@@ -37,7 +37,6 @@ impl GoogleProvider {
 pub struct GoogleProfile {
     #[serde(rename = "sub")]
     pub subject: String,
-    pub name: Option<String>,
     email: Option<String>,
     #[serde(default)]
     email_verified: bool,
@@ -86,7 +85,7 @@ impl GoogleClient {
         let (url, state) = self
             .oauth_client
             .authorize_url(CsrfToken::new_random)
-            .add_scopes(["openid", "email", "profile"].map(|scope| Scope::new(scope.to_owned())))
+            .add_scopes(["openid", "email"].map(|scope| Scope::new(scope.to_owned())))
             .add_extra_param("prompt", "select_account")
             .set_pkce_challenge(challenge)
             .url();

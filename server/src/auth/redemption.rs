@@ -98,7 +98,7 @@ async fn redeem_request(state: &AppState, code_challenge: &str, request_id: Uuid
     let identity = sqlx::query_as!(
         Identity,
         r#"WITH consumed AS (DELETE FROM sign_in_requests WHERE code_challenge = $1 RETURNING *)
-           SELECT email, google_subject, display_name, language AS "language: Language" FROM consumed WHERE id = $2"#,
+           SELECT email, google_subject, language AS "language: Language" FROM consumed WHERE id = $2"#,
         code_challenge,
         request_id,
     )
@@ -108,7 +108,7 @@ async fn redeem_request(state: &AppState, code_challenge: &str, request_id: Uuid
 
     // The address's owner made these requests, so they do not count against a sign-in on the next device.
     if let Some(email) = &identity.email {
-        for limit in &ADDRESS_LIMITS {
+        for limit in ADDRESS_LIMITS.iter().chain([&ADDRESS_ATTEMPT_LIMIT]) {
             limit.reset_hits(&mut *transaction, email).await?;
         }
     }

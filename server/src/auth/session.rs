@@ -1,5 +1,6 @@
 //! Sessions: a signed token names a row of `sessions`, and deleting that row revokes the token.
 
+use anyhow::ensure;
 use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::{DateTime, TimeDelta, Utc};
@@ -16,6 +17,7 @@ use crate::http::extract::Json;
 use crate::state::AppState;
 
 const SESSION_LIFETIME: TimeDelta = TimeDelta::days(60);
+const MIN_SECRET_LENGTH: usize = 32;
 const ALGORITHM: Algorithm = Algorithm::HS256;
 
 #[derive(Serialize, ToSchema)]
@@ -43,6 +45,7 @@ pub struct SessionKeys {
 
 impl SessionKeys {
     pub fn new(secret: &str) -> anyhow::Result<Self> {
+        ensure!(secret.len() >= MIN_SECRET_LENGTH, "SESSION_SECRET must have at least {MIN_SECRET_LENGTH} characters");
         Ok(Self {
             encoding_key: EncodingKey::from_secret(secret.as_bytes())?,
             decoding_key: DecodingKey::from_secret(secret.as_bytes())?,

@@ -53,7 +53,7 @@ mod tests {
 
     fn resolve_address(peer: &str, forwarded_for: &str) -> String {
         let mut headers = HeaderMap::new();
-        headers.insert("x-forwarded-for", forwarded_for.parse().unwrap());
+        headers.insert("x-forwarded-for", forwarded_for.as_bytes().try_into().unwrap());
         resolve_client_address(peer.parse().unwrap(), &headers, &["10.0.0.0/8".parse().unwrap()]).to_string()
     }
 
