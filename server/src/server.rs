@@ -21,7 +21,7 @@ use crate::live::listener::{connect_listener, relay_notifications};
 use crate::state::{App, AppState, Services};
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(15);
-const DEFAULT_LOG_FILTER: &str = "warn,vikha_server=info,vikha_dev=info";
+const DEFAULT_LOG_FILTER: &str = "warn,vikha_server=info";
 
 pub struct Server {
     pub state: AppState,

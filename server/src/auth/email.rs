@@ -61,7 +61,10 @@ pub struct LinkQuery {
 /// Send a sign-in link and code.
 ///
 /// The reply is the same whether or not the address has an account.
-#[utoipa::path(post, path = "/auth/request-link", tag = "auth", responses((status = ACCEPTED, body = SignInLinkResponse)))]
+#[utoipa::path(
+    post, path = "/auth/request-link", tag = "auth",
+    responses((status = ACCEPTED, body = SignInLinkResponse)),
+)]
 pub async fn request_link(
     State(state): State<AppState>,
     client_address: ClientAddress,

@@ -7,8 +7,13 @@ use brotli::enc::BrotliEncoderParams;
 use flate2::Compression;
 use flate2::write::GzEncoder;
 
-/// The higher levels take seconds for a large catalog, and a request is waiting.
-const BROTLI_QUALITY: i32 = 6;
+#[derive(Clone, Copy, Default)]
+pub enum BrotliQuality {
+    #[default]
+    Fast = 6,
+    /// A tenth smaller, and twenty times slower.
+    Compact = 10,
+}
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Encoding {
@@ -47,7 +52,7 @@ impl Encoding {
         }
     }
 
-    pub fn encode_body(self, body: Vec<u8>) -> io::Result<Vec<u8>> {
+    pub fn encode_body(self, body: Vec<u8>, brotli_quality: BrotliQuality) -> io::Result<Vec<u8>> {
         match self {
             Self::Identity => Ok(body),
             Self::Gzip => {
@@ -57,7 +62,7 @@ impl Encoding {
             }
             Self::Brotli => {
                 let parameters =
-                    BrotliEncoderParams { quality: BROTLI_QUALITY, size_hint: body.len(), ..Default::default() };
+                    BrotliEncoderParams { quality: brotli_quality as i32, size_hint: body.len(), ..Default::default() };
                 let mut output = Vec::new();
                 brotli::BrotliCompress(&mut body.as_slice(), &mut output, &parameters)?;
                 Ok(output)

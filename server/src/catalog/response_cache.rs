@@ -13,7 +13,7 @@ use serde::Serialize;
 use tokio::sync::{OnceCell, Semaphore};
 
 use super::access::Access;
-use super::encoding::Encoding;
+use super::encoding::{BrotliQuality, Encoding};
 use crate::blocking::run_blocking;
 use crate::content::hash::compute_hash;
 use crate::error::{ApiError, ApiResult};
@@ -50,24 +50,29 @@ struct Representation {
 }
 
 impl Representation {
-    fn new(value: &impl Serialize, encoding: Encoding) -> anyhow::Result<Self> {
+    fn new(value: &impl Serialize, encoding: Encoding, quality: BrotliQuality) -> anyhow::Result<Self> {
         let json = serde_json::to_vec(value)?;
         // The hash covers only what this viewer receives, so it reveals nothing about locked text.
         let hash = compute_hash(&json);
         // Weak, because all codings of a body share it.
         let etag = format!("W/\"{hash}\"").parse()?;
-        Ok(Self { hash, etag, body: encoding.encode_body(json)?.into_boxed_slice().into() })
+        Ok(Self { hash, etag, body: encoding.encode_body(json, quality)?.into_boxed_slice().into() })
     }
 }
 
 /// The bodies of one resource, by access level and coding.
 #[derive(Default)]
 pub struct ResponseCache {
+    brotli_quality: BrotliQuality,
     free: [OnceCell<Box<Representation>>; Encoding::COUNT],
     premium: [OnceCell<Box<Representation>>; Encoding::COUNT],
 }
 
 impl ResponseCache {
+    pub fn new(brotli_quality: BrotliQuality) -> Self {
+        Self { brotli_quality, ..Self::default() }
+    }
+
     /// Calls `build_value` only if the body for `access` in the negotiated coding is not cached yet.
     pub async fn get_response<T: Serialize>(
         &self,
@@ -75,7 +80,7 @@ impl ResponseCache {
         negotiation: Negotiation,
         build_value: impl FnOnce() -> T + Send + 'static,
     ) -> ApiResult<Response> {
-        let encoding = negotiation.encoding;
+        let (encoding, quality) = (negotiation.encoding, self.brotli_quality);
         let (cells, cache_control) = match access {
             Access::Free => (&self.free, const { HeaderValue::from_static("no-cache") }),
             Access::Premium => (&self.premium, const { HeaderValue::from_static("private, no-cache") }),
@@ -83,7 +88,8 @@ impl ResponseCache {
         let representation = cells[encoding as usize]
             .get_or_try_init(|| async move {
                 let result =
-                    run_blocking(&BUILD_PERMITS, move || Representation::new(&build_value(), encoding)).await?;
+                    run_blocking(&BUILD_PERMITS, move || Representation::new(&build_value(), encoding, quality))
+                        .await?;
                 result.map(Box::new).map_err(ApiError::internal)
             })
             .await?;

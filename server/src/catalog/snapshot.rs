@@ -3,9 +3,13 @@
 use std::collections::{HashMap, HashSet};
 
 use super::access::Access;
+use super::encoding::BrotliQuality;
 use super::model::{Catalog, CatalogCollection, Chapter, Collection, CollectionHeader, Image, Place};
 use super::response_cache::ResponseCache;
 use crate::content::types::{LocalizedText, Tier};
+
+/// Every phone downloads the catalog, so it is compressed harder, up to the size at which that takes about 0.5 s.
+const MAX_COMPACT_CATALOG_PLACES: usize = 1000;
 
 pub struct CollectionContent {
     pub header: CollectionHeader,
@@ -41,8 +45,10 @@ pub struct Snapshot {
 
 impl Snapshot {
     pub fn new(collections: Vec<CollectionContent>, places: Vec<Place>) -> Self {
+        let catalog_quality =
+            if places.len() <= MAX_COMPACT_CATALOG_PLACES { BrotliQuality::Compact } else { BrotliQuality::Fast };
         Self {
-            catalog_responses: ResponseCache::default(),
+            catalog_responses: ResponseCache::new(catalog_quality),
             collection_entries: build_entries(collections.iter().map(|collection| &collection.header.id)),
             place_entries: build_entries(places.iter().map(|place| &place.header.id)),
             image_tiers: build_image_tiers(&collections, &places),

@@ -71,7 +71,8 @@ async fn pages_of_500_rows_cover_interleaved_visits_and_saves() {
          SELECT id, gen_random_uuid(), version, 'forum', '2024-05-17', 'day'
          FROM users, generate_series(1, 1000) AS version WHERE version NOT IN (500, 501);
          INSERT INTO saved_places (user_id, place_id, version, deleted)
-         SELECT id, place_id, version, false FROM users, (VALUES ('forum', 500), ('ostia', 501)) AS save (place_id, version);
+         SELECT id, place_id, version, false
+         FROM users, (VALUES ('forum', 500), ('ostia', 501)) AS save (place_id, version);
          UPDATE users SET sync_version = 1000",
     )
     .await;

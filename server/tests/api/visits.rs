@@ -3,7 +3,7 @@ use futures_util::future::join_all;
 use serde_json::json;
 
 use crate::support::client::{assert_fields, collect_field};
-use crate::support::fixtures::build_visit;
+use crate::support::fixtures::{build_visit, merge_fields};
 use crate::test_app::TestApp;
 
 #[tokio::test]
@@ -104,10 +104,8 @@ async fn update_replaces_the_fields_but_not_the_place() {
     let (_app, user) = TestApp::start_with_user().await;
     let visit = user.create_visit(json!({ "note": "first", "verifiedByLocation": true })).await;
     let changes = json!({ "placeId": "ostia", "visitDate": "2001-02-03", "note": null, "verifiedByLocation": false });
-    assert_fields(
-        &user.update_visit(&visit, changes).await.expect_json(200),
-        json!({ "placeId": "forum", "visitDate": "2001-02-03", "note": null, "verifiedByLocation": false, "version": 2 }),
-    );
+    let expected = merge_fields(&changes, json!({ "placeId": "forum", "version": 2 }));
+    assert_fields(&user.update_visit(&visit, changes).await.expect_json(200), expected);
 }
 
 #[tokio::test]
