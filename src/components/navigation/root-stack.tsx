@@ -3,13 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 
 import { ToastHost } from '@/components/ui/toast-host';
 import { useColors, useIsDark } from '@/hooks/use-colors';
+import { useSessionEffects } from '@/hooks/use-session-effects';
 
-const MODAL_ROUTES = ['sign-in', 'log-visit', 'paywall'];
+const MODAL_ROUTES = ['sign-in', 'auth/callback', 'log-visit', 'paywall'];
 
 export function RootStack() {
   const isDark = useIsDark();
   const { background } = useColors();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useSessionEffects();
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
@@ -17,7 +19,8 @@ export function RootStack() {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          presentation: MODAL_ROUTES.includes(route.name) ? 'modal' : 'card',
+          // On iOS an explicit 'card' would open behind a modal that is already showing.
+          presentation: MODAL_ROUTES.includes(route.name) ? 'modal' : undefined,
         })}
       />
       <ToastHost />

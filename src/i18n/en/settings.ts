@@ -1,1 +1,101 @@
-export const settings = {};
+export const settings = {
+  guestTitle: 'Your passport is waiting',
+  guestMessage: 'Sign in to save places and log visits.',
+  signInRequired: 'Sign in to manage your account.',
+  unnamedUser: 'Traveller',
+  googleAccount: 'Signed in with Google',
+  preferencesGroup: 'Preferences',
+  dataGroup: 'Your data',
+
+  displayName: 'Display name',
+  nameNotSet: 'Not set',
+  nameLabel: 'Your name',
+  nameHint: 'Shown on your progress card and public link. Leave it empty to share without a name.',
+  nameTooLong: 'A name can have up to {{max}} characters',
+  saveName: 'Save name',
+  discardNameTitle: 'Discard the new name?',
+  discardNameMessage: 'It hasn’t been saved yet.',
+  discard: 'Discard',
+
+  subscription: 'Subscription',
+  renewsOn: 'Renews on {{date}}',
+  activeUntil: 'Active until {{date}}',
+  premiumEnded: 'Your Premium has ended',
+
+  language: 'Language',
+  system: 'Same as phone',
+  languageHint: 'A text that isn’t translated yet appears in the other language, with a small EN or UK tag.',
+  appearance: 'Appearance',
+  light: 'Light',
+  dark: 'Dark',
+
+  location: 'Location',
+  locationHint: 'Optional. Your position never leaves this phone.',
+  locationGranted: 'Allowed',
+  locationUndetermined: 'Not asked yet',
+  locationDenied: 'Not allowed',
+  systemSettingsFailed: 'Open your phone’s settings and choose Vikha to change this.',
+
+  noDownloads: 'None',
+  sync: 'Sync',
+  synced: 'Up to date',
+  syncPending: 'Waiting: {{value}}',
+  syncRejected: 'Needs attention',
+  export: 'Export my data',
+  exportHint: 'Visits, notes, saved places and photos in one archive',
+  exporting: 'Preparing your archive…',
+
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your passport stays in your account and leaves this phone.',
+  signOutUnsynced_one:
+    '{{count}} change hasn’t synced yet. It stays on this phone, hidden, until you sign in to this account here again.',
+  signOutUnsynced_other:
+    '{{count}} changes haven’t synced yet. They stay on this phone, hidden, until you sign in to this account here again.',
+
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete account',
+  deleteHeading: 'This cannot be undone',
+  deleteMessage: 'Your account is deleted at once, and you are signed out on every device.',
+  deletedGroup: 'What is deleted',
+  deletedVisits: 'Visits and notes',
+  deletedPhotos: 'Photos',
+  deletedSaves: 'Saved places',
+  deletedLink: 'Public link',
+  cancelSubscriptionTitle: 'Cancel Premium separately',
+  cancelSubscriptionMessage:
+    'Deleting your account doesn’t cancel a subscription. If you have one, cancel it in {{store}}, or you will still be charged.',
+  appStore: 'the App Store',
+  googlePlay: 'Google Play',
+  deleteForever: 'Delete my account',
+  deleteConfirmTitle: 'Delete your account?',
+  deleteConfirmMessage: 'Your visits, notes, photos and saved places will be gone for good.',
+  deleteConfirm: 'Delete',
+  accountDeleted: 'Your account has been deleted',
+
+  about: 'About Vikha',
+  version: 'Version {{version}}',
+  nameOrigin: 'In Ukrainian, a vikha is a waymark on a road, and a milestone in history.',
+  methodHeading: 'How the texts are made',
+  method:
+    'The texts in both languages are model-written: an AI language model wrote them, and they have not yet been reviewed by a historian. The model also chose the places, their labels and the books listed with them.',
+  methodAdvice:
+    'Every place lists its sources. Check them before you quote a fact, and check access before you travel.',
+  labelsHeading: 'What the labels mean',
+  uncertainMeaning:
+    'A date, builder or purpose is in doubt: historians disagree, or the evidence is incomplete. The place’s page says what.',
+  reconstructedMeaning:
+    'Much of what you see was later rebuilt, reassembled or moved. The place’s page says which part.',
+  creditsHeading: 'Credits',
+  wikidataCredit: 'Coordinates, by its contributors · CC0',
+  wikipediaCredit: 'Titles and coordinates, by its contributors',
+  unescoCredit: 'World Heritage listings',
+  pleiadesCredit:
+    'Ancient places, by the Ancient World Mapping Center and the Institute for the Study of the Ancient World · CC BY 3.0',
+  geonamesCredit: 'Coordinates · CC BY 4.0',
+  commonsCredit: 'Photos. Each names its author and licence',
+  naturalEarthCredit: 'Outlines of land and water · Public domain',
+  fontCredit: 'Typeface · SIL Open Font License 1.1',
+  privacy: 'Privacy',
+  terms: 'Terms of use',
+};

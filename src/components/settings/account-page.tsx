@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { NavigationBar } from '@/components/ui/navigation-bar';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { useOpenSignIn } from '@/hooks/use-open-sign-in';
+import type { User } from '@/lib/types';
+import { useSession } from '@/store/use-session';
+
+/** A page of Settings that needs an account. A guest is offered Sign-in instead. */
+export function AccountPage({ title, children }: { title: string; children: (user: User) => ReactNode }) {
+  const { t } = useTranslation();
+  const user = useSession((state) => state.user);
+  const openSignIn = useOpenSignIn();
+  return (
+    <Screen>
+      <NavigationBar title={title} />
+      {user ? (
+        children(user)
+      ) : (
+        <ScreenScrollView>
+          <EmptyState scene={{ kind: 'gate', backdrop: 'hills', hue: 18 }} title={t('settings.signInRequired')}>
+            <Button label={t('common.signIn')} onPress={openSignIn} />
+          </EmptyState>
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import Crown from 'lucide-react-native/icons/crown';
+import Download from 'lucide-react-native/icons/download';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/row-group';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useTravel } from '@/hooks/use-travel';
+import { countPendingChanges } from '@/services/sync/operations';
+import { useIsOffline } from '@/store/use-connection';
+import { sumDownloadedBytes, useDownloads } from '@/store/use-downloads';
+import { usePremium } from '@/store/use-premium';
+import { useSession } from '@/store/use-session';
+
+export function SubscriptionRow() {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  const entitlement = useSession((state) => state.user?.entitlement);
+  const hasPremium = usePremium((state) => state.hasPremium);
+
+  function describeExpiry() {
+    if (!entitlement?.expiresAt) return undefined;
+    const date = formatTimestamp(entitlement.expiresAt);
+    if (!hasPremium) return t('settings.premiumEnded');
+    const willRenew = entitlement.willRenew && entitlement.status === 'active';
+    return t(willRenew ? 'settings.renewsOn' : 'settings.activeUntil', { date });
+  }
+
+  return (
+    <Row
+      icon={Crown}
+      title={t('settings.subscription')}
+      value={t(hasPremium ? 'common.premium' : 'common.free')}
+      description={describeExpiry()}
+      onPress={() => router.push('/settings/subscription')}
+    />
+  );
+}
+
+export function DownloadsRow() {
+  const { t } = useTranslation();
+  const { formatByteSize } = useFormatters();
+  const downloads = useDownloads((state) => state.downloads);
+  return (
+    <Row
+      icon={Download}
+      title={t('downloads.title')}
+      value={downloads.length > 0 ? formatByteSize(sumDownloadedBytes(downloads)) : t('settings.noDownloads')}
+      onPress={() => router.push('/settings/downloads')}
+    />
+  );
+}
+
+export function SyncRow() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const hasRejections = useTravel((travel) => travel.rejections.length > 0);
+  const { visitCount, saveCount } = countPendingChanges(useTravel((travel) => travel.operations));
+
+  function describeStatus() {
+    if (hasRejections) return t('settings.syncRejected');
+    if (visitCount + saveCount > 0) return t('settings.syncPending', { value: visitCount + saveCount });
+    return t(isOffline ? 'common.offline' : 'settings.synced');
+  }
+
+  return (
+    <Row
+      icon={hasRejections ? TriangleAlert : RefreshCw}
+      color={hasRejections ? 'uncertain' : 'text'}
+      title={t('settings.sync')}
+      value={describeStatus()}
+      onPress={() => router.push('/settings/sync')}
+    />
+  );
+}
