@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/status/not-found-screen';
+export { SavedScreen as default } from '@/components/saved/saved-screen';

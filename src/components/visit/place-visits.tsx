@@ -1,4 +1,63 @@
-import type { CatalogPlace } from '@/lib/types';
-export function PlaceVisits(_: { place: CatalogPlace }) {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RejectionCard } from '@/components/sync/rejection-card';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/row-group';
+import { useTravel } from '@/hooks/use-travel';
+import type { CatalogPlace, LocalVisit } from '@/lib/types';
+import { useAccount } from '@/store/use-account';
+
+import { Celebration } from './celebration';
+import { PlaceStamp } from './place-stamp';
+import { UnfinishedForms } from './unfinished-forms';
+import { VisitRow } from './visit-row';
+
+const COLLAPSED_ROW_COUNT = 2;
+
+/** Lists `visits` latest first. */
+function VisitList({ place, visits }: { place: CatalogPlace; visits: LocalVisit[] }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The button takes a row itself, so it never hides just one.
+  const isCollapsible = visits.length > COLLAPSED_ROW_COUNT + 1;
+  const shownVisits = visits.slice(isCollapsible && !isExpanded ? -COLLAPSED_ROW_COUNT : 0).reverse();
+
+  return (
+    <RowGroup>
+      {shownVisits.map((visit, index) => (
+        <VisitRow
+          key={visit.id}
+          visit={visit}
+          stamp={index === 0 && <PlaceStamp place={place} visits={visits} size={76} />}
+        />
+      ))}
+      {isCollapsible && (
+        <Button
+          variant="plain"
+          label={isExpanded ? t('visit.showFewer') : t('visit.showAll', { count: visits.length })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+/** The user's visits to `place`, and what they entered for it that is not saved yet. */
+export function PlaceVisits({ place }: { place: CatalogPlace }) {
+  const account = useAccount((state) => state.account);
+  const visits = useTravel((travel) => travel.visitsByPlaceId.get(place.id));
+  const rejections = useTravel((travel) => travel.rejections).filter(({ placeId }) => placeId === place.id);
+  if (!account) return null;
+
+  return (
+    <>
+      {visits && <VisitList place={place} visits={visits} />}
+      {visits && <Celebration place={place} visits={visits} />}
+      <UnfinishedForms userId={account.userId} placeId={place.id} />
+      {rejections.map((rejection) => (
+        <RejectionCard key={rejection.id} account={account} rejection={rejection} isOnPlace />
+      ))}
+    </>
+  );
 }

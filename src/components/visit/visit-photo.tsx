@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useColors } from '@/hooks/use-colors';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 
 /** Fills its parent with a visit's photo, or with a placeholder until the photo is on the device. */
-export function VisitPhoto({ photoKey }: { photoKey: string }) {
+export function VisitPhoto({ photoKey, onLoad }: { photoKey: string; onLoad?: ImageProps['onLoad'] }) {
   const { t } = useTranslation();
   const backgroundColor = useColors().surfaceVariant;
   const { uri, isError } = usePhotoUri(photoKey);
@@ -28,6 +28,7 @@ export function VisitPhoto({ photoKey }: { photoKey: string }) {
           recyclingKey={photoKey}
           cachePolicy="memory"
           transition={150}
+          onLoad={onLoad}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -1,0 +1,11 @@
+import { View } from 'tamagui';
+
+import { VisitPhoto } from './visit-photo';
+
+export function PhotoThumbnail({ photoKey }: { photoKey: string }) {
+  return (
+    <View width={56} height={56} rounded="$label" overflow="hidden">
+      <VisitPhoto photoKey={photoKey} />
+    </View>
+  );
+}
