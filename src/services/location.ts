@@ -3,13 +3,14 @@ import * as Location from 'expo-location';
 import { useLocation, type LocationFix } from '@/store/use-location';
 
 const FIX_TIMEOUT_MS = 10_000;
+const RECENT_FIX_MAX_AGE_MS = 10 * 60_000;
 
 /** `blocked` means that only the system settings can grant the permission. */
 export type LocationPermission = 'granted' | 'undetermined' | 'denied' | 'blocked';
 
-export type LocationResult =
-  | { status: 'located'; fix: LocationFix }
-  | { status: Exclude<LocationPermission, 'granted'> | 'servicesOff' | 'noFix' };
+export type LocationFailure = Exclude<LocationPermission, 'granted'> | 'servicesOff' | 'noFix';
+
+export type LocationResult = { status: 'located'; fix: LocationFix } | { status: LocationFailure };
 
 function toLocationPermission({ status, canAskAgain }: Location.LocationPermissionResponse): LocationPermission {
   if (status === Location.PermissionStatus.GRANTED) return 'granted';
@@ -24,6 +25,12 @@ export async function getLocationPermission(): Promise<LocationPermission> {
 /** Shows the system prompt. Call it only after the user asked for something that needs a position. */
 export async function requestLocationPermission(): Promise<LocationPermission> {
   return toLocationPermission(await Location.requestForegroundPermissionsAsync());
+}
+
+/** Shows the system prompt unless the permission is already granted or blocked. */
+export async function ensureLocationPermission(): Promise<void> {
+  const permission = await getLocationPermission();
+  if (permission === 'undetermined' || permission === 'denied') await requestLocationPermission();
 }
 
 function measurePosition(): Promise<Location.LocationObject | null> {
@@ -51,4 +58,12 @@ export async function locateDevice(): Promise<LocationResult> {
   const fix = { lat: position.coords.latitude, lng: position.coords.longitude, timestamp: position.timestamp };
   useLocation.setState({ fix });
   return { status: 'located', fix };
+}
+
+/** Like `locateDevice`, but falls back to a recent fix when no new one arrives, as happens indoors. */
+export async function estimateDeviceLocation(): Promise<LocationResult> {
+  const result = await locateDevice().catch((): LocationResult => ({ status: 'noFix' }));
+  const { fix } = useLocation.getState();
+  const canReuseFix = result.status === 'noFix' && fix !== null && Date.now() - fix.timestamp < RECENT_FIX_MAX_AGE_MS;
+  return canReuseFix ? { status: 'located', fix } : result;
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/status/not-found-screen';
+export { NearbyScreen as default } from '@/components/nearby/nearby-screen';

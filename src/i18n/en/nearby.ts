@@ -1,1 +1,19 @@
-export const nearby = {};
+export const nearby = {
+  introTitle: 'Find history around you',
+  introMessage: 'Vikha uses your location to measure distances. It stays on this phone.',
+  useLocation: 'Use my location',
+  allowInSettings: 'Allow location in Settings',
+  choosePoint: 'Choose a point on the map',
+  pickerHint: 'Move the map to put the pin where you want to look.',
+  searchPlace: 'Or find a place by name',
+  searchHere: 'Search here',
+  backToMap: 'Back to the map',
+  locating: 'Finding your location…',
+  aroundYou: 'Around you',
+  aroundPoint: 'Around your point',
+  aroundPlace: 'Around {{title}}',
+  change: 'Change',
+  emptyTitle: 'Nothing within {{radius}}',
+  emptyMessage: 'These are the closest places.',
+  resultLimit: 'Showing the nearest {{limit}} places.',
+};

@@ -1,4 +1,31 @@
 import type { map as english } from '../en/map';
 import type { UkrainianMessages } from '../ukrainian-messages';
 
-export const map: UkrainianMessages<typeof english> = {};
+export const map: UkrainianMessages<typeof english> = {
+  allJourneys: 'Усі подорожі',
+  chooseJourney: 'Оберіть подорож',
+  journeyFilter: 'Обрати подорож: {{title}}, {{places}}',
+  showList: 'Показати списком',
+  showMap: 'Показати на мапі',
+  showSatellite: 'Показати супутникові знімки',
+  showStandard: 'Показати звичайну мапу',
+  locate: 'Показати, де я',
+  yourLocation: 'Ви тут',
+  visited: 'Відвідано',
+  saved: 'Збережено',
+  notVisited: 'Не відвідано',
+  locked: 'Premium',
+  openPlace: 'Відкрити місце',
+  previousPlace: 'Попереднє місце',
+  nextPlace: 'Наступне місце',
+  storyPosition: '{{position}}\u00a0з\u00a0{{total}}',
+  openFullMap: 'Показати на мапі: {{title}}',
+  savedEmpty: 'Тут ще немає збережених місць',
+  visitedEmpty: 'Тут ще немає візитів',
+  notVisitedEmpty: 'Ви відвідали тут усі місця',
+  showAllPlaces: 'Показати всі місця',
+  permissionOff: 'Немає доступу до вашої геолокації.',
+  permissionBlocked: 'Дозволити геолокацію можна в налаштуваннях телефона.',
+  servicesOff: 'Геолокацію на телефоні вимкнено.',
+  noFix: 'Поки не вдається визначити, де ви.',
+};
