@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/status/not-found-screen';
+export { PassportScreen as default } from '@/components/passport/passport-screen';

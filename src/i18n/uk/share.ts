@@ -1,4 +1,37 @@
 import type { share as english } from '../en/share';
 import type { UkrainianMessages } from '../ukrainian-messages';
 
-export const share: UkrainianMessages<typeof english> = {};
+export const share: UkrainianMessages<typeof english> = {
+  title: 'Поділитися',
+  passport: 'Паспорт мандрівника',
+  placesVisited_one: 'Відвідано {{count}} місце',
+  placesVisited_few: 'Відвідано {{count}} місця',
+  placesVisited_many: 'Відвідано {{count}} місць',
+  placesVisited_other: 'Відвідано {{count}} місця',
+  acrossCollections_one: 'за {{count}} подорож',
+  acrossCollections_few: 'за {{count}} подорожі',
+  acrossCollections_many: 'за {{count}} подорожей',
+  acrossCollections_other: 'за {{count}} подорожі',
+  completedChapters_one: 'завершено {{count}} розділ',
+  completedChapters_few: 'завершено {{count}} розділи',
+  completedChapters_many: 'завершено {{count}} розділів',
+  completedChapters_other: 'завершено {{count}} розділи',
+  noVisits: 'Перший штамп іще попереду.',
+  tagline: 'Історичні подорожі справжніми місцями',
+  qrCode: 'QR-код вашого публічного посилання',
+  publicName: 'Публічне ім’я',
+  noName: 'Без імені',
+  linkActive: 'Посилання діє. Усі, хто його має, бачать ваше публічне ім’я, назви подорожей і підсумки.',
+  privacy: 'Нотатки, фото й дати завжди лишаються приватними.',
+  shareLink: 'Поділитися посиланням',
+  linkMessage: 'Мій паспорт мандрівника у Vikha',
+  shareImage: 'Надіслати картку',
+  revokeLink: 'Відкликати',
+  revokeTitle: 'Відкликати публічне посилання?',
+  revokeMessage:
+    'Посилання та QR-код на вже надісланих картках перестануть працювати. Нове посилання можна створити будь-коли.',
+  revoked: 'Посилання відкликано',
+  revokeFailed: 'Посилання може бути досі публічним. {{reason}}',
+  guestTitle: 'Увійдіть, щоб поділитися здобутками',
+  guestMessage: 'Покажіть, скільки вже побачили. Нотатки й фото лишаться приватними.',
+};

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { ProgressRing } from '@/components/ui/progress-ring';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { ChapterProgress, CollectionProgress } from '@/lib/progress';
+import { formatChapterNumeral } from '@/lib/roman-numeral';
+
+import { CompletionSeal } from './completion-seal';
+
+const BADGE_SIZE = 60;
+
+function ChapterRing({ progress, chapterIndex }: { progress: ChapterProgress; chapterIndex: number }) {
+  const { t } = useTranslation();
+  const title = useFormatters().formatText(progress.chapter.title);
+  const numeral = formatChapterNumeral(chapterIndex);
+  const visited = progress.visitedCount;
+  const total = progress.chapter.placeIds.length;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('collection.chapterLabel', { numeral, title, visited, total })}
+      style={{ padding: 3 }}
+    >
+      <ProgressRing fraction={visited / total} size={BADGE_SIZE - 6} strokeWidth={2.5}>
+        <Text variant="metaStrong" fontFamily="$heading" maxFontSizeMultiplier={1.2}>
+          {numeral}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.2}>{`${visited}/${total}`}</Text>
+      </ProgressRing>
+    </View>
+  );
+}
+
+/** A seal for each completed chapter, and a progress ring for each other one. */
+export function ChapterBadges({ progress: { collection, chapters } }: { progress: CollectionProgress }) {
+  return (
+    <XStack flexWrap="wrap" justify="space-around" rowGap={6}>
+      {chapters.map((progress, index) =>
+        progress.isComplete ? (
+          <CompletionSeal key={index} collection={collection} chapterIndex={index} size={BADGE_SIZE} />
+        ) : (
+          <ChapterRing key={index} progress={progress} chapterIndex={index} />
+        ),
+      )}
+    </XStack>
+  );
+}

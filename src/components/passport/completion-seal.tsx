@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Seal } from '@/components/artwork/seal';
+import { useFormatters } from '@/hooks/use-formatters';
+import { formatChapterNumeral } from '@/lib/roman-numeral';
+import type { CatalogCollection } from '@/lib/types';
+
+interface CompletionSealProps {
+  collection: CatalogCollection;
+  /** Null for the seal of the whole collection. */
+  chapterIndex: number | null;
+  size: number;
+}
+
+export function CompletionSeal({ collection, chapterIndex, size }: CompletionSealProps) {
+  const { t } = useTranslation();
+  const { formatText } = useFormatters();
+  const chapter = chapterIndex === null ? undefined : collection.chapters[chapterIndex];
+  const numeral = chapterIndex === null ? undefined : formatChapterNumeral(chapterIndex);
+  const title = formatText((chapter ?? collection).title);
+  const caption = t(chapter ? 'passport.chapterComplete' : 'passport.collectionComplete');
+
+  return (
+    <View accessible role="img" aria-label={`${caption}: ${title}`}>
+      <Seal hue={collection.hue} title={title} caption={caption} numeral={numeral} size={size} />
+    </View>
+  );
+}

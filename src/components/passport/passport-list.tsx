@@ -1,0 +1,107 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScreenList } from '@/components/ui/screen-list';
+import { Segments } from '@/components/ui/segments';
+import type { SheetRef } from '@/components/ui/sheet';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useProgress } from '@/hooks/use-progress';
+import { useTravel } from '@/hooks/use-travel';
+import { buildCollectionItems } from '@/lib/passport/collection-items';
+import { buildJournal, EMPTY_JOURNAL_FILTER, type JournalFilter } from '@/lib/passport/journal';
+import { buildStampItems, buildStampPages } from '@/lib/passport/stamp-pages';
+import type { Progress } from '@/lib/progress';
+
+import { JournalFilterSheet } from './journal-filter-sheet';
+import { JournalFilters } from './journal-filters';
+import { PassportIntro } from './passport-intro';
+import { PassportRow, type PassportItem } from './passport-row';
+import { PassportSummary } from './passport-summary';
+import { useStampGrid } from './use-stamp-grid';
+
+const SECTIONS = [
+  { value: 'collections', labelKey: 'common.journeys' },
+  { value: 'stamps', labelKey: 'passport.stamps' },
+  { value: 'journal', labelKey: 'passport.journal' },
+] as const;
+
+type Section = (typeof SECTIONS)[number]['value'];
+
+function usePassportItems(section: Section, progress: Progress, filter: JournalFilter): PassportItem[] {
+  const catalog = useCatalog();
+  const { columnCount } = useStampGrid();
+  const visitById = useTravel((travel) => travel.visitById);
+  const visitsByPlaceId = useTravel((travel) => travel.visitsByPlaceId);
+
+  if (section === 'stamps') return buildStampItems(buildStampPages(catalog, progress, visitsByPlaceId), columnCount);
+  if (section === 'journal') return buildJournal(catalog, [...visitById.values()], filter);
+  return buildCollectionItems(progress);
+}
+
+function renderItem({ item }: { item: PassportItem }) {
+  return (
+    <View px="$cardMargin">
+      <PassportRow item={item} />
+    </View>
+  );
+}
+
+export function PassportList() {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<Section>('collections');
+  const [filter, setFilter] = useState(EMPTY_JOURNAL_FILTER);
+  const [filterField, setFilterField] = useState<keyof JournalFilter>('collectionId');
+  const sheetRef = useRef<SheetRef>(null);
+  const hasVisits = useTravel((travel) => travel.visitById.size > 0);
+  const progress = useProgress();
+  const visibleSection = hasVisits ? section : 'collections';
+  const items = usePassportItems(visibleSection, progress, filter);
+
+  function editFilter(field: keyof JournalFilter) {
+    setFilterField(field);
+    void sheetRef.current?.present();
+  }
+
+  const header = (
+    <YStack px="$cardMargin" pb={6} gap={6}>
+      {hasVisits ? <PassportSummary progress={progress} /> : <PassportIntro />}
+      {hasVisits && (
+        <Segments
+          options={SECTIONS.map(({ value, labelKey }) => ({ value, label: t(labelKey) }))}
+          value={section}
+          onChange={setSection}
+        />
+      )}
+      {visibleSection === 'journal' && <JournalFilters filter={filter} onEdit={editFilter} />}
+    </YStack>
+  );
+
+  const noMatchState = (
+    <EmptyState
+      scene={{ kind: 'ruins', backdrop: 'desert', hue: 30 }}
+      title={t('passport.noMatchTitle')}
+      message={t('passport.noMatchMessage')}
+    >
+      <Button variant="secondary" label={t('passport.clearFilters')} onPress={() => setFilter(EMPTY_JOURNAL_FILTER)} />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <ScreenList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        ListHeaderComponent={header}
+        ListEmptyComponent={visibleSection === 'journal' ? noMatchState : null}
+      />
+      {visibleSection === 'journal' && (
+        <JournalFilterSheet sheetRef={sheetRef} field={filterField} filter={filter} onChange={setFilter} />
+      )}
+    </>
+  );
+}
