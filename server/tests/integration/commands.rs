@@ -41,7 +41,7 @@ async fn serve_refuses_an_unmigrated_database() {
 
 #[tokio::test]
 async fn serve_refuses_a_missing_or_short_session_secret() {
-    let deployment = Deployment::create_unmigrated().await;
+    let deployment = Deployment::create().await;
     assert_fails_with(deployment.build_command(&["serve"]).env_remove("SESSION_SECRET"), "SESSION_SECRET");
     assert_fails_with(deployment.build_command(&["serve"]).env("SESSION_SECRET", "short"), "at least 32 characters");
 }
