@@ -3,6 +3,8 @@ export interface Plan {
   period: 'month' | 'year';
   /** The store's own formatted price, such as "$4.99". */
   price: string;
+  /** The same price as a number, such as 4.99. Only for comparing plans. */
+  amount: number;
 }
 
 export type PurchaseResult =

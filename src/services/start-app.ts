@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import { trackAppActivity } from './app-activity';
 import { trackOfflineContent } from './content/track-offline-content';
 import { trackPremiumAccess } from './premium-access';
+import { trackReceiptDelivery } from './purchases/receipt-delivery';
+import { trackStoreUpdates } from './purchases/store-updates';
 import type { Services } from './services';
 import { trackSession } from './session-lifecycle';
 
@@ -15,6 +17,8 @@ export function startApp(services: Services): () => void {
     trackAppActivity(),
     trackSession(services),
     trackPremiumAccess(),
+    trackReceiptDelivery(),
+    trackStoreUpdates(services.billing),
     trackOfflineContent(services.files),
   ];
   useAppStatus.setState({ isStarted: true });
