@@ -21,9 +21,23 @@ import { deleteUnusedPhotos, getPhotoPath } from './visit-photos';
 
 const TOKEN_REFRESH_AGE_MS = 24 * 60 * 60_000;
 
+const travelStores = new Map<string, TravelStore>();
+
+/** A form can outlive its session. If the next session had its own store, each would overwrite the other's outbox. */
+function getTravelStore(userId: string): TravelStore {
+  const store = travelStores.get(userId) ?? new TravelStore(openAccountStorage(userId));
+  travelStores.set(userId, store);
+  return store;
+}
+
+export function releaseTravelStores(): void {
+  travelStores.clear();
+}
+
 /** Reloads the user, and renews a session token older than a day so that the session slides. */
 async function refreshProfile(api: ApiClient, signal: AbortSignal): Promise<void> {
-  if (Date.now() - useSession.getState().issuedAt < TOKEN_REFRESH_AGE_MS) {
+  // issuedAt is in the future after the device's clock was set back.
+  if (Math.abs(Date.now() - useSession.getState().issuedAt) < TOKEN_REFRESH_AGE_MS) {
     updateUser(await readBody(api.GET('/me')));
     return;
   }
@@ -39,7 +53,7 @@ export function openAccount(userId: string, files: FileStorage): () => void {
   const getSessionToken = () => (signal.aborted ? null : useSession.getState().sessionToken);
   const api = createAppApiClient(getSessionToken);
 
-  const store = new TravelStore(openAccountStorage(userId));
+  const store = getTravelStore(userId);
   const readPhoto = (photoKey: string) => files.getBlob(getPhotoPath(userId, photoKey));
   const engine = new SyncEngine({ api, store, createId: randomUUID, readPhoto, signal });
   const profileTask = new RetryingTask(() => refreshProfile(api, signal), signal);
@@ -78,13 +92,16 @@ export function openAccount(userId: string, files: FileStorage): () => void {
 }
 
 /** Removes what the next user must not see. Unsynced writes and drafts stay, hidden, unless the account is deleted. */
-export function clearAccountData(userId: string, files: FileStorage, reason: SessionEndReason | null): void {
-  const storage = openAccountStorage(userId);
-  if (reason === 'accountDeleted') storage.clearAll();
+export function clearAccountData(userId: string, files: FileStorage, reason: SessionEndReason): void {
+  const store = getTravelStore(userId);
+  // A server restored from a backup may have lost the session together with rows that now exist only here.
+  if (reason === 'expired') store.replica.clearCursor();
+  else store.clearServerRows();
 
-  const store = new TravelStore(storage);
-  // An expired session keeps its rows: after a restore from a backup they may be the only copy.
-  if (reason !== 'expired') store.clearServerRows();
+  if (reason === 'accountDeleted') {
+    store.updateOutbox(() => ({ operations: [], rejections: [] }));
+    openAccountStorage(userId).clearAll();
+  }
   deleteUnusedPhotos(files, userId, store.state.getState());
   deleteExports(files);
   purgeAccountContent(files);

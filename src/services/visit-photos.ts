@@ -1,7 +1,9 @@
+import { useSession } from '@/store/use-session';
+
 import { api } from './api/api';
 import { FILE_TRANSFER_TIMEOUT_MS, readBody } from './api/create-api-client';
 import type { FileStorage } from './services';
-import type { TravelState } from './sync/travel-store';
+import { listUsedPhotoKeys, type TravelState } from './sync/travel-store';
 
 function getPhotoDirectory(userId: string): string {
   return `accounts/${userId}/photos`;
@@ -17,18 +19,15 @@ export async function loadPhotoUri(files: FileStorage, userId: string, photoKey:
   if (!files.getUri(path)) {
     const { url } = await readBody(api.GET('/photos/{key}', { params: { path: { key: photoKey } } }));
     await files.downloadFile(url, path, { signal: AbortSignal.timeout(FILE_TRANSFER_TIMEOUT_MS) });
+    // A sign-out during the download has already deleted the account's other photos.
+    if (useSession.getState().user?.id !== userId) files.deleteFile(path);
   }
   return files.getUri(path);
 }
 
 /** Deletes the photo files that no visit, queued operation or draft of `userId` refers to. */
 export function deleteUnusedPhotos(files: FileStorage, userId: string, travel: TravelState): void {
-  const visits = [
-    ...travel.visitById.values(),
-    ...travel.operations.flatMap((operation) => (operation.kind === 'setSaved' ? [] : operation.visit)),
-    ...travel.rejections.flatMap((rejection) => rejection.draft ?? []),
-  ];
-  const usedPaths = new Set(visits.flatMap(({ photoKey }) => (photoKey ? getPhotoPath(userId, photoKey) : [])));
+  const usedPaths = new Set(listUsedPhotoKeys(travel).map((photoKey) => getPhotoPath(userId, photoKey)));
   for (const path of files.listFiles(getPhotoDirectory(userId))) {
     if (!usedPaths.has(path)) files.deleteFile(path);
   }

@@ -31,16 +31,41 @@ function isApiResponse({ ok, status, headers }: Response): boolean {
   return headers.get('Content-Type')?.startsWith(ok ? 'application/json' : 'application/problem+json') ?? false;
 }
 
+/** Reads the whole body, so that a connection lost halfway through it fails here and not in the caller. */
+async function bufferApiResponse(response: Response): Promise<Response> {
+  const { status, headers } = response;
+  if (!isApiResponse(response)) throw new Error(`the reply with status ${status} is not from the API`);
+  const body = await response.text();
+  // A gateway can answer with a problem document too, but only ours has a code.
+  if (status >= 400 && !(JSON.parse(body) as Partial<Problem>).code) {
+    throw new Error(`the problem with status ${status} has no code`);
+  }
+  return new Response(body || null, { status, headers });
+}
+
+/** Aborting is not enough: on Android, Expo's `Response.text()` never settles once its connection has failed. */
+function runWithTimeout<Result>(timeoutMs: number, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  const controller = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new Error(`no complete reply within ${timeoutMs} ms`));
+      controller.abort();
+    }, timeoutMs);
+    void work(controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 /** Creates a client whose calls resolve only for a 2xx or 304 reply of our server, and otherwise throw `ApiError`. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   async function fetchWholeResponse(request: Request): Promise<Response> {
     try {
-      const response = await options.fetch(request, { signal: AbortSignal.timeout(getTimeoutMs(request)) });
-      if (!isApiResponse(response)) throw new Error(`the reply with status ${response.status} is not from the API`);
-      // The body is read here so that a connection lost halfway through it is an ApiError too.
-      const body = await response.text();
+      const response = await runWithTimeout(getTimeoutMs(request), async (signal) =>
+        bufferApiResponse(await options.fetch(request, { signal })),
+      );
       options.onReachabilityChange(true);
-      return new Response(body || null, { status: response.status, headers: response.headers });
+      return response;
     } catch (error) {
       options.onReachabilityChange(false);
       throw new ApiError(`${request.method} ${new URL(request.url).pathname} failed: ${String(error)}`);

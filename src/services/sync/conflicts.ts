@@ -14,18 +14,19 @@ export type Resolution = 'send' | 'already_applied' | 'version_conflict' | 'visi
  */
 export function resolveOperation(operation: VisitOperation, serverCopy: VisitRecord | undefined): Resolution {
   if (!serverCopy) return 'send';
+  // This device chose the id, so any server copy descends from this creation.
+  if (operation.kind === 'createVisit') return 'already_applied';
   if (!isLiveVisit(serverCopy)) return operation.kind === 'deleteVisit' ? 'already_applied' : 'visit_deleted';
 
   const hasSameFields = haveSameFields(serverCopy, operation.visit);
   switch (operation.kind) {
-    case 'createVisit':
-      return hasSameFields ? 'already_applied' : 'version_conflict';
     case 'updateVisit':
       if (hasSameFields) return 'already_applied';
       return haveSameFields(serverCopy, operation.baseFields) ? 'send' : 'version_conflict';
     case 'setPhoto':
-      if (serverCopy.photoKey === operation.visit.photoKey) return 'already_applied';
-      return operation.basePhotoKeys.includes(serverCopy.photoKey) ? 'send' : 'version_conflict';
+      // Sent even when it seems to change nothing: the upload that it replaced may have been applied without a reply.
+      if (operation.basePhotoKeys.includes(serverCopy.photoKey)) return 'send';
+      return serverCopy.photoKey === operation.visit.photoKey ? 'already_applied' : 'version_conflict';
     case 'deleteVisit':
       return hasSameFields && operation.basePhotoKeys.includes(serverCopy.photoKey) ? 'send' : 'version_conflict';
   }

@@ -36,6 +36,9 @@ export function connectLiveUpdates(options: LiveUpdateOptions): () => void {
   return () => {
     clearTimeout(reconnectTimer);
     socket.onclose = null;
+    socket.onmessage = null;
+    // On Android, closing a socket that is still connecting does nothing, and it opens later.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 }

@@ -36,8 +36,8 @@ export interface SetPhotoOperation extends VisitOperationBase {
 export interface SetSavedOperation extends OperationBase {
   kind: 'setSaved';
   isSaved: boolean;
-  /** 0 when this device has never seen the place saved. */
-  baseVersion: number;
+  /** 0 when the account had never saved the place. Null, which applies to any version, before the first pull. */
+  baseVersion: number | null;
 }
 
 export type VisitOperation = CreateVisitOperation | UpdateVisitOperation | DeleteVisitOperation | SetPhotoOperation;

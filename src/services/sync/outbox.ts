@@ -1,4 +1,5 @@
 import { readJson, writeJson, type KeyValueStorage } from '@/lib/key-value-storage';
+import type { LocalVisit } from '@/lib/types';
 
 import {
   listVisitOperations,
@@ -6,6 +7,7 @@ import {
   type Rejection,
   type RejectionReason,
   type SetSavedOperation,
+  type VisitOperation,
 } from './operations';
 
 const OUTBOX_KEY = 'outbox';
@@ -46,30 +48,36 @@ export function rebaseSaves(outbox: Outbox, placeId: string, baseVersion: number
   return { ...outbox, operations };
 }
 
-/** Lists `operation` and the queued operations that build on it. */
-function listDependentOperations({ operations }: Outbox, operation: Operation): Operation[] {
-  if (operation.kind === 'setSaved') return operations.filter((other) => isSaveOf(other, operation.placeId));
-  if (operation.kind === 'setPhoto') return operations.filter((other) => other.id === operation.id);
-  return listVisitOperations(operations, operation.visit.id);
+function addRejection(outbox: Outbox, operation: Operation, reason: RejectionReason, draft: LocalVisit | null): Outbox {
+  const { id, kind, placeId } = operation;
+  return { ...outbox, rejections: [...outbox.rejections, { id, kind, placeId, reason, draft }] };
+}
+
+/** Only the user's last choice for a place is worth a rejection. */
+function rejectSaveOperation(outbox: Outbox, operation: SetSavedOperation, reason: RejectionReason): Outbox {
+  const remaining = removeOperation(outbox, operation.id);
+  const isSuperseded = remaining.operations.some((other) => isSaveOf(other, operation.placeId));
+  return isSuperseded ? remaining : addRejection(remaining, operation, reason, null);
+}
+
+function rejectVisitOperation(outbox: Outbox, operation: VisitOperation, reason: RejectionReason): Outbox {
+  const rejected =
+    operation.kind === 'setPhoto' ? [operation] : listVisitOperations(outbox.operations, operation.visit.id);
+  const operations = outbox.operations.filter((other) => !rejected.some(({ id }) => id === other.id));
+  const latest = rejected.at(-1) ?? operation;
+  if (latest.kind !== 'deleteVisit') return addRejection({ ...outbox, operations }, operation, reason, latest.visit);
+  if (operation.kind === 'deleteVisit') return addRejection({ ...outbox, operations }, operation, reason, null);
+
+  // The user has since deleted the visit. That deletion stays queued, as if the rejected edits had never been made.
+  const visit = { ...latest.visit, ...(operation.kind === 'updateVisit' && operation.baseFields) };
+  return { ...outbox, operations: [...operations, { ...latest, visit }] };
 }
 
 /** Replaces `operation` and those that build on it with one rejection, whose draft is the user's latest version. */
 export function rejectOperation(outbox: Outbox, operation: Operation, reason: RejectionReason): Outbox {
   // The user may have replaced the operation while it was in flight.
   if (!outbox.operations.some(({ id }) => id === operation.id)) return outbox;
-
-  const rejected = listDependentOperations(outbox, operation);
-  const latest = rejected.at(-1) ?? operation;
-  const hasContent = latest.kind !== 'setSaved' && latest.kind !== 'deleteVisit';
-  const rejection: Rejection = {
-    id: operation.id,
-    kind: hasContent ? operation.kind : latest.kind,
-    placeId: operation.placeId,
-    reason,
-    draft: hasContent ? latest.visit : null,
-  };
-  return {
-    operations: outbox.operations.filter((other) => !rejected.includes(other)),
-    rejections: [...outbox.rejections, rejection],
-  };
+  return operation.kind === 'setSaved'
+    ? rejectSaveOperation(outbox, operation, reason)
+    : rejectVisitOperation(outbox, operation, reason);
 }

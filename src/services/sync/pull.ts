@@ -1,12 +1,14 @@
 import type { SyncPage } from '@/lib/types';
 
 import { readBody } from '../api/create-api-client';
-import { haveSameFields, type Operation } from './operations';
-import { isLiveVisit } from './replica';
+import { enqueueRecovery } from './recovery';
+import type { Replica } from './replica';
 import type { SyncContext } from './sync-context';
 
+type Changes = Omit<SyncPage, 'hasMore'>;
+
 /** Fetches every page after the stored cursor and joins them, keeping the newest copy of each row. */
-async function fetchChanges({ api, store }: SyncContext): Promise<Omit<SyncPage, 'hasMore'>> {
+async function fetchChanges({ api, store }: SyncContext): Promise<Changes> {
   const pages: SyncPage[] = [];
   let cursor = store.replica.getCursor();
   do {
@@ -21,44 +23,35 @@ async function fetchChanges({ api, store }: SyncContext): Promise<Omit<SyncPage,
 }
 
 /**
- * After the server was restored from a backup, this device may hold the only copy of recent rows. Queuing them again
- * restores those that the server lacks, and turns a visit that it has in an older form into a draft.
+ * The server notices a restore only by the cursor, but replies to writes carry `replica` past its cursor.
+ * `knownVersion` is its latest version before the request; a row above that comes from a concurrent upload.
  */
-function createRecoveryOperations(context: SyncContext, server: Pick<SyncPage, 'visits' | 'saves'>): Operation[] {
-  const { store, createId, readPhoto } = context;
-  const serverVisits = new Map(server.visits.map((visit) => [visit.id, visit]));
-  const serverSaveIds = new Set(server.saves.map((save) => save.placeId));
-  const operations: Operation[] = [];
-
-  for (const visit of [...store.replica.visits.rows.values()].filter(isLiveVisit)) {
-    const { placeId, photoKey } = visit;
-    const record = serverVisits.get(visit.id);
-    const serverCopy = isLiveVisit(record) ? record : null;
-    if (!serverCopy || !haveSameFields(serverCopy, visit)) {
-      operations.push({ id: createId(), kind: 'createVisit', placeId, visit });
-    }
-    if (photoKey && photoKey !== serverCopy?.photoKey && readPhoto(photoKey)) {
-      operations.push({ id: createId(), kind: 'setPhoto', placeId, visit, basePhotoKeys: [null] });
-    }
-  }
-  for (const { placeId, deleted } of store.replica.saves.rows.values()) {
-    if (deleted || serverSaveIds.has(placeId)) continue;
-    operations.push({ id: createId(), kind: 'setSaved', placeId, isSaved: true, baseVersion: 0 });
-  }
-  return operations;
+function hasServerLostVersions(replica: Replica, knownVersion: number, changes: Changes): boolean {
+  const isLost = (storedVersion: number, version: number) => version < storedVersion && storedVersion <= knownVersion;
+  return (
+    changes.cursor < knownVersion ||
+    changes.visits.some((visit) => isLost(replica.visits.getStoredVersion(visit), visit.version)) ||
+    changes.saves.some((save) => isLost(replica.saves.getStoredVersion(save), save.version))
+  );
 }
 
 export async function pullChanges(context: SyncContext): Promise<void> {
+  const { store } = context;
+  const { replica } = store;
+  const knownVersion = replica.getLatestVersion();
   const changes = await fetchChanges(context);
   if (context.signal.aborted) return;
 
-  const { store } = context;
   if (changes.reset) {
-    const recovery = createRecoveryOperations(context, changes);
-    store.updateOutbox((outbox) => ({ ...outbox, operations: [...recovery, ...outbox.operations] }));
+    // Until the cursor moves, a kill repeats the reset, so no row of the lost history is taken for the server's.
+    replica.requireReset();
+    enqueueRecovery(context, changes);
     store.clearServerRows();
+  } else if (hasServerLostVersions(replica, knownVersion, changes)) {
+    replica.requireReset();
+    throw new Error(`The server at version ${changes.cursor} has lost a version up to ${knownVersion}`);
   }
   store.mergeServerRows(changes);
   // The cursor moves last, so a kill before this line only repeats the pull.
-  store.replica.setCursor(changes.cursor);
+  replica.setCursor(changes.cursor);
 }

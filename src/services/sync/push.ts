@@ -1,3 +1,5 @@
+import type { VisitRecord } from '@/lib/types';
+
 import { getRefusal } from '../api/api-error';
 import { resolveOperation } from './conflicts';
 import type { Operation, RejectionReason, SetSavedOperation, VisitOperation } from './operations';
@@ -12,7 +14,18 @@ function settleOperation({ store }: SyncContext, operation: Operation, reason?: 
   );
 }
 
-/** Sends `operation` or settles it. After a send it stays queued, and the next call judges it by the server's reply. */
+/** `record` is the server's copy after `request`, or null when the server has no visit with that id. */
+async function readVisitReply(request: Promise<VisitRecord>) {
+  try {
+    return { record: await request, isApplied: true };
+  } catch (error) {
+    const refusal = getRefusal(error);
+    if (!refusal?.visit && refusal?.code !== 'not_found') throw error;
+    return { record: refusal.visit ?? null, isApplied: false };
+  }
+}
+
+/** Sends `operation` or settles it. After a 409 it stays queued, and the next call judges it by the newer copy. */
 async function advanceVisitOperation(context: SyncContext, operation: VisitOperation): Promise<void> {
   const serverCopy = context.store.replica.visits.rows.get(operation.visit.id);
   const resolution = resolveOperation(operation, serverCopy);
@@ -24,21 +37,24 @@ async function advanceVisitOperation(context: SyncContext, operation: VisitOpera
   if (photoKey && !photo) return settleOperation(context, operation, 'photo_invalid');
 
   const sentVersion = serverCopy?.version ?? 0;
-  const reply = await sendVisitOperation(context.api, operation, sentVersion, photo).catch((error: unknown) => {
-    const conflictingCopy = getRefusal(error)?.visit;
-    if (!conflictingCopy) throw error;
-    return conflictingCopy;
-  });
+  const { record, isApplied } = await readVisitReply(sendVisitOperation(context.api, operation, sentVersion, photo));
   if (context.signal.aborted) return;
 
-  // Only a server restored from a backup answers with a version that is not newer.
-  if (reply.version <= sentVersion) return settleOperation(context, operation, 'version_conflict');
-  context.store.mergeServerRows({ visits: [reply] });
+  const minimumVersion = isApplied ? sentVersion : sentVersion + 1;
+  if (serverCopy && (!record || record.version < minimumVersion)) {
+    context.store.replica.requireReset();
+    throw new Error(`The server has lost version ${sentVersion} of visit ${serverCopy.id}`);
+  }
+  if (!record) return settleOperation(context, operation, operation.kind === 'deleteVisit' ? undefined : 'not_found');
+  if (record.id !== operation.visit.id) throw new Error(`The reply is not visit ${operation.visit.id}`);
+  context.store.mergeServerRows({ visits: [record] });
+  if (isApplied) settleOperation(context, operation);
 }
 
 async function advanceSaveOperation(context: SyncContext, operation: SetSavedOperation): Promise<void> {
   const save = await sendSaveOperation(context.api, operation);
   if (context.signal.aborted) return;
+  if (save.placeId !== operation.placeId) throw new Error(`The reply is not the save of ${operation.placeId}`);
   context.store.mergeServerRows({ saves: [save] });
   context.store.updateOutbox((outbox) =>
     rebaseSaves(removeOperation(outbox, operation.id), save.placeId, save.version),
@@ -54,8 +70,7 @@ async function advanceOperation(context: SyncContext, operation: Operation): Pro
     const refusal = getRefusal(error);
     if (!refusal || context.signal.aborted) throw error;
     if (refusal.save) context.store.mergeServerRows({ saves: [refusal.save] });
-    const isAlreadyGone = operation.kind === 'deleteVisit' && refusal.code === 'not_found';
-    settleOperation(context, operation, isAlreadyGone ? undefined : refusal.code);
+    settleOperation(context, operation, refusal.code);
   }
 }
 

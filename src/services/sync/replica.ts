@@ -2,6 +2,8 @@ import { listKeys, readJson, writeJson, type KeyValueStorage } from '@/lib/key-v
 import type { SavedPlace, Visit, VisitRecord } from '@/lib/types';
 
 const CURSOR_KEY = 'cursor';
+/** Ahead of any server, which therefore answers with `reset` and all its rows. */
+const RESET_CURSOR = Number.MAX_SAFE_INTEGER;
 
 export function isLiveVisit(record: VisitRecord | undefined): record is Visit {
   return record !== undefined && !record.deleted;
@@ -22,9 +24,14 @@ class RowTable<Row extends { version: number }> {
     }
   }
 
+  /** Returns the version of the stored copy of `row`, or 0 without one. */
+  getStoredVersion(row: Row): number {
+    return this.rows.get(this.getId(row))?.version ?? 0;
+  }
+
   /** Stores the rows that are newer than the known ones, as replies can arrive out of order. Returns their count. */
   mergeRows(rows: readonly Row[]): number {
-    const newerRows = rows.filter((row) => row.version > (this.rows.get(this.getId(row))?.version ?? 0));
+    const newerRows = rows.filter((row) => row.version > this.getStoredVersion(row));
     for (const row of newerRows) {
       writeJson(this.storage, this.keyPrefix + this.getId(row), row);
       this.rows.set(this.getId(row), row);
@@ -56,9 +63,33 @@ export class Replica {
     writeJson(this.storage, CURSOR_KEY, cursor);
   }
 
+  getLatestVersion(): number {
+    const rows = [...this.visits.rows.values(), ...this.saves.rows.values()];
+    return rows.reduce((latestVersion, row) => Math.max(latestVersion, row.version), 0);
+  }
+
+  /** Whether a pull has completed since the sign-in. */
+  hasCursor(): boolean {
+    return this.storage.getString(CURSOR_KEY) !== undefined;
+  }
+
+  /** Makes the next pull fetch every row. A required reset does that too, and stays required. */
+  clearCursor(): void {
+    if (!this.isResetRequired()) this.storage.remove(CURSOR_KEY);
+  }
+
+  /** Records that the server has lost versions that these rows have. The next `setCursor` ends this state. */
+  requireReset(): void {
+    this.setCursor(RESET_CURSOR);
+  }
+
+  isResetRequired(): boolean {
+    return this.getCursor() === RESET_CURSOR;
+  }
+
   clearRows(): void {
     // The cursor goes first: after a kill halfway, the next sync then fetches every row again.
-    this.storage.remove(CURSOR_KEY);
+    this.clearCursor();
     this.visits.clearRows();
     this.saves.clearRows();
   }

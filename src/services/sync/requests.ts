@@ -46,7 +46,7 @@ export function sendVisitOperation(
 export function sendSaveOperation(api: ApiClient, operation: SetSavedOperation): Promise<SavedPlace> {
   const { placeId } = operation;
   const headers = { 'Idempotency-Key': operation.id };
-  const query = { version: operation.baseVersion };
+  const query = { version: operation.baseVersion ?? undefined };
   return operation.isSaved
     ? readBody(api.POST('/saves', { headers, params: { query }, body: { placeId } }))
     : readBody(api.DELETE('/saves/{placeId}', { headers, params: { path: { placeId }, query } }));

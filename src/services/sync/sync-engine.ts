@@ -11,7 +11,7 @@ export class SyncEngine {
 
   constructor(private readonly context: SyncContext) {
     this.writeTask = new RetryingTask(() => this.exchangeChanges(), context.signal);
-    this.photoTask = new RetryingTask(() => pushOperations(context, findNextPhoto), context.signal);
+    this.photoTask = new RetryingTask(() => this.pushPhotos(), context.signal);
   }
 
   /** Resolves when this attempt ends. A failed attempt repeats by itself, with backoff. */
@@ -28,5 +28,11 @@ export class SyncEngine {
     await pushOperations(context, findNextWrite);
     this.photoRun = this.photoTask.requestRun();
     if (hasWrites && !context.signal.aborted) await pullChanges(context);
+  }
+
+  private async pushPhotos(): Promise<void> {
+    // Only a pull can reset the replica. It requests this task again afterwards.
+    if (this.context.store.replica.isResetRequired()) void this.writeTask.requestRun();
+    else await pushOperations(this.context, findNextPhoto);
   }
 }

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type { LocalVisit, VisitFields } from '@/lib/types';
 
 import { haveSameFields, listVisitOperations, pickVisitFields, type Operation } from './operations';
@@ -48,8 +50,10 @@ export class TravelActions {
   }
 
   setSaved(placeId: string, isSaved: boolean): void {
-    if (this.store.state.getState().savedPlaceIds.has(placeId) === isSaved) return;
-    const baseVersion = this.store.replica.saves.rows.get(placeId)?.version ?? 0;
+    const { replica, state } = this.store;
+    // Before the first pull the server's state is unknown, so the choice applies whatever that state is.
+    const baseVersion = replica.hasCursor() ? (replica.saves.rows.get(placeId)?.version ?? 0) : null;
+    if (baseVersion !== null && state.getState().savedPlaceIds.has(placeId) === isSaved) return;
     this.enqueueOperations([{ id: this.createId(), kind: 'setSaved', placeId, isSaved, baseVersion }]);
   }
 
@@ -80,8 +84,10 @@ export class TravelActions {
   }
 }
 
+/** Normalizes `input` as the server does, or the next queued edit would take the server's copy for a conflict. */
 function applyInput(identity: Pick<LocalVisit, 'id' | 'placeId' | 'createdAt'>, input: VisitInput): LocalVisit {
   const { id, placeId, createdAt } = identity;
   const note = input.note?.trim() || null;
-  return { id, placeId, createdAt, ...pickVisitFields(input), note, photoKey: input.photoKey };
+  const visitDate = dayjs(input.visitDate).startOf(input.datePrecision).format('YYYY-MM-DD');
+  return { id, placeId, createdAt, ...pickVisitFields(input), visitDate, note, photoKey: input.photoKey };
 }

@@ -61,6 +61,16 @@ export class TravelStore {
   }
 }
 
+/** Lists the keys of the photos that a visit, a queued operation or a draft refers to. */
+export function listUsedPhotoKeys(travel: TravelState): string[] {
+  const visits = [
+    ...travel.visitById.values(),
+    ...omitSaves(travel).map((operation) => operation.visit),
+    ...travel.rejections.flatMap((rejection) => rejection.draft ?? []),
+  ];
+  return visits.flatMap((visit) => visit.photoKey ?? []);
+}
+
 function omitSaves({ operations }: Outbox) {
   return operations.filter((operation) => operation.kind !== 'setSaved');
 }
