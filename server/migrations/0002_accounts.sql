@@ -8,8 +8,11 @@ CREATE TABLE users (
     -- The latest version given to one of the user's visits or saves. It is incremented under this row's lock, so
     -- versions commit in order and a sync cursor never skips a row.
     sync_version bigint NOT NULL DEFAULT 0,
-    visit_count integer NOT NULL DEFAULT 0 CONSTRAINT visit_limit CHECK (visit_count <= 20000),
+    visit_count integer NOT NULL DEFAULT 0,
+    -- A deleted visit keeps its row, so these are limited too.
+    deleted_visit_count integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL DEFAULT now(),
+    CONSTRAINT visit_limit CHECK (visit_count <= 20000 AND visit_count + deleted_visit_count <= 100000),
     CHECK (email IS NOT NULL OR google_subject IS NOT NULL)
 );
 
@@ -29,7 +32,6 @@ CREATE TABLE sign_in_requests (
     redirect_uri text NOT NULL,
     email text,
     google_subject text,
-    display_name text,
     language language NOT NULL,
     -- For an e-mail request, both hashes are NULL until the job generates the secrets and sends them.
     link_token_hash bytea UNIQUE,

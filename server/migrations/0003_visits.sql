@@ -4,7 +4,7 @@ CREATE TABLE visits (
     id uuid NOT NULL,
     version bigint NOT NULL,
     deleted boolean NOT NULL DEFAULT false,
-    place_id text CONSTRAINT place_exists REFERENCES places,
+    place_id text REFERENCES places,
     visit_date date CHECK (visit_date >= '1900-01-01'),
     date_precision text CHECK (date_precision IN ('day', 'month', 'year')),
     note text CHECK (length(note) BETWEEN 1 AND 1000),
@@ -32,15 +32,27 @@ CREATE UNIQUE INDEX unique_photo_key ON visits (user_id, photo_key) WHERE photo_
 
 CREATE TABLE saved_places (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    -- The length is checked first, because the primary key's index rejects a long value before the foreign key does.
-    place_id text NOT NULL CONSTRAINT place_exists REFERENCES places
-        CONSTRAINT place_id_length CHECK (length(place_id) <= 500),
+    place_id text NOT NULL REFERENCES places,
     version bigint NOT NULL,
     deleted boolean NOT NULL,
     saved_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (user_id, place_id),
     UNIQUE (user_id, version)
 );
+
+-- The foreign keys alone would accept the places of a draft, and so reveal that they exist.
+CREATE FUNCTION require_published_place() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF NOT EXISTS (SELECT FROM places WHERE id = NEW.place_id AND published_at IS NOT NULL) THEN
+        RAISE foreign_key_violation USING CONSTRAINT = 'place_is_published', MESSAGE = 'place_id is not published';
+    END IF;
+    RETURN NEW;
+END $$;
+
+CREATE TRIGGER require_published_place BEFORE INSERT ON visits
+    FOR EACH ROW WHEN (NOT NEW.deleted) EXECUTE FUNCTION require_published_place();
+CREATE TRIGGER require_published_place BEFORE INSERT ON saved_places
+    FOR EACH ROW EXECUTE FUNCTION require_published_place();
 
 -- Objects in the photo bucket that no visit refers to. An upload is listed before it is stored and unlisted when its
 -- visit commits, so an object whose request failed in between is deleted too.

@@ -6,11 +6,14 @@ use anyhow::{Context, ensure};
 use apalis_postgres::PostgresStorage;
 use sqlx::migrate::Migrator;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
 
 /// With PostgreSQL unreachable, a request gets its 503 after this long.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 const PING_AFTER_IDLE: Duration = Duration::from_millis(500);
+/// An instance that loses power or its network keeps its locks until PostgreSQL ends the transaction. Without these
+/// timeouts that takes hours, and the requests that wait for such a lock exhaust the other instances' pools.
+const SESSION_SETTINGS: &str = "SET lock_timeout = '5s'; SET idle_in_transaction_session_timeout = '30s'";
 
 static MIGRATOR: Migrator = sqlx::migrate!();
 
@@ -31,6 +34,7 @@ pub async fn connect_database(config: &DatabaseConfig) -> anyhow::Result<PgPool>
     let options = PgPoolOptions::new()
         .max_connections(config.database_max_connections)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .after_connect(|connection, _| Box::pin(async move { connection.execute(SESSION_SETTINGS).await.map(drop) }))
         // The default pings before every query. Only a connection that was idle is worth that round trip.
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {

@@ -115,6 +115,11 @@ impl ApiError {
         Self::new(ProblemCode::InvalidRequest, detail)
     }
 
+    /// The connection failed, which says nothing about the request, so the client must retry and not drop it.
+    pub fn incomplete_body() -> Self {
+        Self::new(ProblemCode::RequestTimeout, "request body ended early")
+    }
+
     pub fn unauthorized() -> Self {
         Self::new(ProblemCode::Unauthorized, "session token is missing, invalid, expired or revoked")
     }
@@ -166,11 +171,14 @@ impl From<sqlx::Error> for ApiError {
             _ => return Self::internal(error),
         };
         let sql_state = database_error.code().unwrap_or_default();
-        // The SQLSTATE classes of connection failures, rollbacks, exhausted resources and shutdowns.
-        let is_transient = ["08", "40", "53", "55", "57"].iter().any(|class| sql_state.starts_with(class));
+        // The SQLSTATE classes of connection failures, read-only or timed-out transactions, rollbacks, exhausted
+        // resources, lock timeouts and shutdowns.
+        let is_transient = ["08", "25", "40", "53", "55", "57"].iter().any(|class| sql_state.starts_with(class));
         match database_error.constraint() {
-            Some("place_exists" | "place_id_length") => Self::new(ProblemCode::PlaceNotFound, "placeId is unknown"),
-            Some("visit_limit") => Self::new(ProblemCode::VisitLimitReached, "account has the maximum of 20000 visits"),
+            Some("place_is_published") => Self::new(ProblemCode::PlaceNotFound, "placeId is unknown"),
+            Some("visit_limit") => {
+                Self::new(ProblemCode::VisitLimitReached, "account has 20000 visits, or 100000 with the deleted ones")
+            }
             Some("unique_photo_key") => Self::invalid_request("photoKey already belongs to another visit"),
             // The account was deleted after the request was authenticated.
             Some(constraint) if constraint.ends_with("_user_id_fkey") => Self::unauthorized(),

@@ -4,6 +4,7 @@ pub mod account;
 pub mod auth;
 mod blocking;
 pub mod catalog;
+mod concurrency_limit;
 pub mod config;
 pub mod content;
 pub mod database;

@@ -8,14 +8,17 @@ use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter};
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
+use crate::account::export::{EXPORT_QUEUE_TIMEOUT, MAX_PARALLEL_EXPORTS};
 use crate::auth::google_client::{GoogleClient, GoogleProvider};
 use crate::auth::session::SessionKeys;
 use crate::catalog::load::load_snapshot;
 use crate::catalog::snapshot::Snapshot;
+use crate::concurrency_limit::ConcurrencyLimit;
 use crate::config::Config;
 use crate::entitlements::verifier::ReceiptVerifier;
 use crate::live::hub::EventHub;
 use crate::mail::Mailer;
+use crate::photos::{MAX_PARALLEL_UPLOADS, UPLOAD_QUEUE_TIMEOUT};
 use crate::storage::Storage;
 
 /// The external systems that a binary hands to the server.
@@ -42,6 +45,8 @@ pub struct App {
     pub(crate) google: Option<GoogleClient>,
     pub(crate) event_hub: EventHub,
     pub(crate) request_limiter: DefaultKeyedRateLimiter<IpAddr>,
+    pub(crate) upload_limit: ConcurrencyLimit,
+    pub(crate) export_limit: ConcurrencyLimit,
 }
 
 impl App {
@@ -54,6 +59,8 @@ impl App {
             google: services.google.map(|provider| GoogleClient::new(provider, callback_url)).transpose()?,
             event_hub: EventHub::default(),
             request_limiter: RateLimiter::keyed(Quota::per_minute(config.client_requests_per_minute)),
+            upload_limit: ConcurrencyLimit::new(MAX_PARALLEL_UPLOADS, UPLOAD_QUEUE_TIMEOUT),
+            export_limit: ConcurrencyLimit::new(MAX_PARALLEL_EXPORTS, EXPORT_QUEUE_TIMEOUT),
             pool: services.pool,
             storage: services.storage,
             mailer: services.mailer,

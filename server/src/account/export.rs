@@ -28,7 +28,10 @@ use crate::state::AppState;
 use crate::storage::Bucket;
 use crate::visits::model::{VisitRecord, VisitRow};
 
-const EXPORT_LIMIT: RateLimit = RateLimit { name: "exports", max_hits: 10, window: TimeDelta::hours(1) };
+/// Each running export holds all the account's notes and one photo.
+pub const MAX_PARALLEL_EXPORTS: usize = 12;
+pub const EXPORT_QUEUE_TIMEOUT: Duration = Duration::from_secs(3);
+const EXPORT_RATE_LIMIT: RateLimit = RateLimit { name: "exports", max_hits: 10, window: TimeDelta::hours(1) };
 const EXPORT_TIMEOUT: Duration = Duration::from_secs(60 * 60);
 const BUFFER_BYTES: usize = 64 * 1024;
 const FILE_MODE: u16 = 0o100_644;
@@ -64,7 +67,8 @@ struct ExportedPlace<'a> {
     responses((status = OK, body = inline(Binary), content_type = "application/zip")),
 )]
 pub async fn export_account(State(state): State<AppState>, user: CurrentUser) -> ApiResult<Response> {
-    EXPORT_LIMIT.record_hit(&state.pool, &user.id.to_string()).await?;
+    let permit = state.export_limit.acquire_permit(user.id).await?;
+    EXPORT_RATE_LIMIT.record_hit(&state.pool, &user.id.to_string()).await?;
     let contents = load_contents(&state, user.id).await?;
     // A storage outage can be reported as a 503 only before the response has begun.
     if let Some((_, object_key)) = contents.photos.first() {
@@ -73,7 +77,10 @@ pub async fn export_account(State(state): State<AppState>, user: CurrentUser) ->
 
     let (reader, writer) = tokio::io::duplex(BUFFER_BYTES);
     let writing = write_archive(writer, contents, state.storage.photos.clone());
-    let writer_task = tokio::spawn(tokio::time::timeout(EXPORT_TIMEOUT, writing));
+    let writer_task = tokio::spawn(async move {
+        let _permit = permit;
+        tokio::time::timeout(EXPORT_TIMEOUT, writing).await
+    });
     // An error in the body aborts the connection, so that a partial archive does not pass for a complete one.
     let outcome = stream::once(async { writer_task.await??.map(|()| Bytes::new()) })
         .inspect_err(|error| tracing::warn!("export failed: {error:#}"));

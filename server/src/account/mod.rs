@@ -1,6 +1,6 @@
 //! The signed-in user's account: profile, export and deletion.
 
-mod export;
+pub(crate) mod export;
 pub mod user;
 
 use axum::extract::State;

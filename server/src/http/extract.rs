@@ -39,10 +39,13 @@ impl<T: Serialize> IntoResponse for Json<T> {
 
 impl From<JsonRejection> for ApiError {
     fn from(rejection: JsonRejection) -> Self {
-        if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
-            return Self::new(ProblemCode::PayloadTooLarge, format!("body exceeds {MAX_JSON_BYTES} bytes"));
+        match rejection {
+            _ if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE => {
+                Self::new(ProblemCode::PayloadTooLarge, format!("body exceeds {MAX_JSON_BYTES} bytes"))
+            }
+            JsonRejection::BytesRejection(_) => Self::incomplete_body(),
+            _ => Self::invalid_request(rejection.body_text()),
         }
-        Self::invalid_request(rejection.body_text())
     }
 }
 

@@ -39,7 +39,6 @@ fn build_html_response(template: &impl Template) -> Response {
     let headers = [
         (header::CONTENT_SECURITY_POLICY, CONTENT_SECURITY_POLICY.as_str()),
         (header::REFERRER_POLICY, "no-referrer"),
-        (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
         (header::VARY, "Accept-Language"),
     ];
     (headers, Html(render_template(template))).into_response()

@@ -63,8 +63,7 @@ fn convert_multipart_error(error: MultipartError) -> ApiError {
     match error.status() {
         StatusCode::PAYLOAD_TOO_LARGE => build_too_large_error(),
         StatusCode::BAD_REQUEST => ApiError::invalid_request(error.body_text()),
-        // The connection failed, which says nothing about the photo, so the client must retry and not drop it.
-        _ => ApiError::new(ProblemCode::RequestTimeout, "request body ended early"),
+        _ => ApiError::incomplete_body(),
     }
 }
 

@@ -5,12 +5,10 @@ mod jpeg;
 
 use std::time::Duration;
 
-use anyhow::Context;
 use axum::extract::{Request, State};
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use sqlx::PgTransaction;
-use tokio::sync::Semaphore;
+use sqlx::{PgExecutor, PgTransaction};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -29,12 +27,11 @@ use crate::visits::precondition::{IdempotencyKey, WriteDecision, check_write};
 
 pub const UPLOAD_ROUTE: &str = "/visits/{id}/photo";
 pub const UPLOAD_TIMEOUT: Duration = Duration::from_secs(120);
-const UPLOAD_QUEUE_TIMEOUT: Duration = Duration::from_secs(30);
+/// Each running upload holds up to 3 MB. The others wait with their bodies unread.
+pub const MAX_PARALLEL_UPLOADS: usize = 24;
+pub const UPLOAD_QUEUE_TIMEOUT: Duration = Duration::from_secs(30);
 const SIGNED_URL_LIFETIME: Duration = Duration::from_secs(5 * 60);
 const MAX_PHOTO_BYTES_PER_ACCOUNT: i64 = 2 * 1024 * 1024 * 1024;
-
-/// Each running upload holds up to 3 MB. The others wait with their bodies unread.
-static UPLOAD_PERMITS: Semaphore = Semaphore::const_new(24);
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::default().routes(routes!(upload_photo, delete_photo)).routes(routes!(get_photo_url))
@@ -91,30 +88,31 @@ async fn upload_photo(
         check_write(row, base.version, &idempotency_key)
     };
 
-    let queued = tokio::time::timeout(UPLOAD_QUEUE_TIMEOUT, UPLOAD_PERMITS.acquire()).await;
-    let _permit = queued.context("upload queue is full").map_err(ApiError::unavailable)?;
+    let _permit = state.upload_limit.acquire_permit(user.id).await?;
     // The body is read before any verdict on the visit: a client that is still sending may never see the reply.
     let jpeg = receive_photo(request).await?;
-    if let WriteDecision::Replay(row) = check_upload(load_visit(&state.pool, user.id, id).await?)? {
-        return Ok(Json(row.into()));
-    }
+    let visit = match check_upload(load_visit(&state.pool, user.id, id).await?)? {
+        WriteDecision::Replay(row) => return Ok(Json(row.into())),
+        WriteDecision::Apply(row) => row,
+    };
 
     let photo = StoredPhoto {
         key: query.photo_key.unwrap_or_else(Uuid::new_v4),
         object_key: format!("{}.jpg", Uuid::new_v4()),
         byte_size: jpeg.len().try_into().map_err(ApiError::internal)?,
     };
+    check_quota(&state.pool, &visit, &photo).await?;
     sqlx::query!("INSERT INTO orphaned_photos VALUES ($1, now() + interval '10 minutes')", photo.object_key)
         .execute(&state.pool)
         .await?;
     state.storage.photos.put_object(&photo.object_key, jpeg, "image/jpeg").await?;
 
-    // No lock is held while the object is stored, so the visit is checked again.
+    // No lock is held while the object is stored, so the visit and the quota are checked again.
     let mut transaction = begin_user_transaction(&state.pool, user.id).await?;
     match check_upload(load_visit(&mut *transaction, user.id, id).await?)? {
         WriteDecision::Replay(row) => Ok(Json(row.into())),
         WriteDecision::Apply(row) => {
-            check_quota(&mut transaction, &row, &photo).await?;
+            check_quota(&mut *transaction, &row, &photo).await?;
             commit_photo(transaction, &row, Some(&photo), &idempotency_key).await.map(Json)
         }
     }
@@ -163,13 +161,13 @@ async fn get_photo_url(
     Ok(Json(PhotoUrl { url, expires_at }))
 }
 
-async fn check_quota(transaction: &mut PgTransaction<'_>, visit: &VisitRow, photo: &StoredPhoto) -> ApiResult<()> {
+async fn check_quota(executor: impl PgExecutor<'_>, visit: &VisitRow, photo: &StoredPhoto) -> ApiResult<()> {
     let other_photo_bytes = sqlx::query_scalar!(
         "SELECT sum(photo_byte_size) FROM visits WHERE user_id = $1 AND id <> $2 AND photo_key IS NOT NULL",
         visit.user_id,
         visit.id,
     )
-    .fetch_one(&mut **transaction)
+    .fetch_one(executor)
     .await?;
     if other_photo_bytes.unwrap_or(0) + i64::from(photo.byte_size) > MAX_PHOTO_BYTES_PER_ACCOUNT {
         let detail = format!("account's photos would exceed {MAX_PHOTO_BYTES_PER_ACCOUNT} bytes");

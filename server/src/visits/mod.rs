@@ -190,7 +190,9 @@ async fn delete_visit(
     let version = allocate_version(&mut transaction, user.id).await?;
     let tombstone = sqlx::query_as!(
         VisitRow,
-        "WITH account AS (UPDATE users SET visit_count = visit_count - 1 WHERE id = $1)
+        "WITH account AS (
+             UPDATE users SET visit_count = visit_count - 1, deleted_visit_count = deleted_visit_count + 1 WHERE id = $1
+         )
          UPDATE visits SET version = $3, idempotency_key = NULL, updated_at = now(), deleted = true,
              place_id = NULL, visit_date = NULL, date_precision = NULL, note = NULL, verified_by_location = false,
              photo_key = NULL, photo_object_key = NULL, photo_byte_size = NULL

@@ -1,7 +1,9 @@
+use futures_util::future::join_all;
 use image::{GenericImageView, ImageFormat};
 use serde_json::{Value, json};
 use uuid::Uuid;
 use vikha_server::jobs::sweep::run_sweep;
+use vikha_server::photos::MAX_PARALLEL_UPLOADS;
 
 use crate::support::client::{Client, TestResponse, assert_fields, get_query_parameter, get_string};
 use crate::support::fixtures::{build_image, build_jpeg, build_rotated_jpeg};
@@ -187,4 +189,27 @@ async fn storage_outage_fails_the_upload_and_keeps_the_visit() {
     let visit = user.create_visit(json!({})).await;
     user.upload_photo(&visit, "", &build_jpeg(8, 8)).await.expect_problem(503, "unavailable");
     assert_eq!(user.get_json("/sync").await["visits"], json!([visit]));
+}
+
+#[tokio::test]
+async fn upload_beyond_the_quota_stores_no_object() {
+    let (app, user) = TestApp::start_with_user().await;
+    user.create_visit_with_photo(json!({})).await;
+    app.execute_sql("UPDATE visits SET photo_byte_size = 2147483647").await;
+
+    let new_visit = user.create_visit(json!({})).await;
+    user.upload_photo(&new_visit, "", &build_jpeg(8, 8)).await.expect_problem(422, "photo_quota_reached");
+    assert_eq!(app.count_photo_objects().await, 1);
+}
+
+#[tokio::test]
+async fn stalled_uploads_of_one_account_do_not_block_another() {
+    let (app, user) = TestApp::start_with_user().await;
+    let path = format!("/visits/{}/photo", get_string(&user.create_visit(json!({})).await, "id"));
+    let uploads = (0..MAX_PARALLEL_UPLOADS).map(|_| user.send_request_head(&path, "multipart/form-data; boundary=b"));
+    let _streams = join_all(uploads).await;
+
+    let other_user = app.sign_in("other@example.com").await;
+    let visit = other_user.create_visit(json!({})).await;
+    other_user.upload_photo(&visit, "", &build_jpeg(8, 8)).await.expect_status(200);
 }

@@ -2,6 +2,7 @@
 
 use reqwest::Method;
 use serde_json::json;
+use tokio::io::{AsyncReadExt, AsyncWriteExt};
 
 use crate::support::client::get_string;
 use crate::support::fixtures::build_visit;
@@ -66,5 +67,28 @@ async fn without_the_database_guests_keep_reading_and_other_calls_are_unavailabl
 
     app.guest.get("/places/forum").await.expect_status(200);
     app.guest.get("/health").await.expect_problem(503, "unavailable");
+    user.post("/visits", &build_visit(json!({}))).await.expect_problem(503, "unavailable");
+}
+
+#[tokio::test]
+async fn interrupted_json_body_is_a_retryable_error() {
+    let (_app, user) = TestApp::start_with_user().await;
+    let mut stream = user.send_request_head("/visits", "application/json").await;
+    stream.shutdown().await.unwrap();
+
+    let mut response = String::new();
+    stream.read_to_string(&mut response).await.unwrap();
+    assert!(response.starts_with("HTTP/1.1 408"), "{response}");
+}
+
+#[tokio::test]
+async fn write_to_a_read_only_database_is_unavailable() {
+    let (app, user) = TestApp::start_with_user().await;
+    // A standby raises this error until a failover has promoted it.
+    app.execute_sql(
+        "CREATE FUNCTION reject_write() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE read_only_sql_transaction; END';
+         CREATE TRIGGER reject_write BEFORE INSERT ON visits EXECUTE FUNCTION reject_write()",
+    )
+    .await;
     user.post("/visits", &build_visit(json!({}))).await.expect_problem(503, "unavailable");
 }

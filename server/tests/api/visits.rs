@@ -61,6 +61,15 @@ async fn unknown_place_is_refused() {
 }
 
 #[tokio::test]
+async fn place_that_was_never_published_can_be_neither_visited_nor_saved() {
+    let (app, user) = TestApp::start_with_user().await;
+    app.edit_content("UPDATE places SET published_at = NULL WHERE id = 'ostia'").await;
+
+    user.post("/visits", &build_visit(json!({ "placeId": "ostia" }))).await.expect_problem(404, "place_not_found");
+    user.post("/saves", &json!({ "placeId": "ostia" })).await.expect_problem(404, "place_not_found");
+}
+
+#[tokio::test]
 async fn locked_and_retired_places_accept_visits() {
     let (app, user) = TestApp::start_with_user().await;
     app.edit_content("DELETE FROM chapter_places WHERE place_id = 'pantheon'").await;
@@ -184,4 +193,13 @@ async fn repeated_creation_succeeds_at_the_visit_limit() {
     app.execute_sql("UPDATE users SET visit_count = 19999").await;
     let last_visit = user.create_visit(json!({})).await;
     assert_eq!(user.post("/visits", &last_visit).await.expect_json(200), last_visit);
+}
+
+#[tokio::test]
+async fn account_is_limited_to_100000_visits_with_the_deleted_ones() {
+    let (app, user) = TestApp::start_with_user().await;
+    app.execute_sql("UPDATE users SET deleted_visit_count = 99999").await;
+    user.delete_visit(&user.create_visit(json!({})).await).await.expect_status(200);
+
+    user.post("/visits", &build_visit(json!({}))).await.expect_problem(422, "visit_limit_reached");
 }

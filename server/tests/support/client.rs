@@ -5,6 +5,8 @@ use reqwest::header::{CONTENT_TYPE, HeaderMap};
 use reqwest::redirect::Policy;
 use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
+use tokio::io::AsyncWriteExt;
+use tokio::net::TcpStream;
 use url::Url;
 
 use super::fixtures::{CODE_VERIFIER, build_jpeg, build_visit, merge_fields};
@@ -71,6 +73,18 @@ impl Client {
         body: impl Into<Bytes>,
     ) -> TestResponse {
         send_request(self.build_request(method, path).header(CONTENT_TYPE, content_type).body(body.into())).await
+    }
+
+    /// Sends the head of a signed-in POST request, and none of the body that it announces.
+    pub async fn send_request_head(&self, path: &str, content_type: &str) -> TcpStream {
+        let (address, session_token) = (self.base_url.authority(), self.session_token.as_ref().unwrap());
+        let head = format!(
+            "POST {path} HTTP/1.1\r\nHost: {address}\r\nAuthorization: Bearer {session_token}\r\n\
+             Content-Type: {content_type}\r\nContent-Length: 100\r\n\r\n"
+        );
+        let mut stream = TcpStream::connect(address).await.unwrap();
+        stream.write_all(head.as_bytes()).await.unwrap();
+        stream
     }
 
     pub async fn get_json(&self, path: &str) -> Value {
