@@ -1,5 +1,6 @@
 //! A single-node Garage cluster with both buckets.
 
+use std::net::SocketAddr;
 use std::process::Command;
 
 use tempfile::TempDir;
@@ -8,18 +9,18 @@ use crate::process::{ServerProcess, find_free_address, run_command};
 
 pub const ACCESS_KEY_ID: &str = "GK0123456789abcdef01234567";
 pub const SECRET: &str = "0123456789abcdef0123456789abcdef0123456789abcdef0123456789abcdef";
+const CONFIG_FILE_NAME: &str = "garage.toml";
 
 pub struct Garage {
-    pub endpoint: String,
-    _process: ServerProcess,
-    _directory: TempDir,
+    pub s3_address: SocketAddr,
+    process: Option<ServerProcess>,
+    directory: TempDir,
 }
 
 impl Garage {
     pub async fn start() -> Self {
         let directory = TempDir::new().unwrap();
         let (s3_address, rpc_address) = (find_free_address(), find_free_address());
-        let config_path = directory.path().join("garage.toml");
         let config = format!(
             r#"
             metadata_dir = "{root}/metadata"
@@ -35,23 +36,39 @@ impl Garage {
             "#,
             root = directory.path().display(),
         );
-        std::fs::write(&config_path, config).unwrap();
-        let build_command = |arguments: &str| {
-            let mut command = Command::new("garage");
-            command.env("GARAGE_CONFIG_FILE", &config_path).env("RUST_LOG", "error").args(arguments.split(' '));
-            command
-        };
-        let process = ServerProcess::start(&mut build_command("server"), s3_address).await;
+        std::fs::write(directory.path().join(CONFIG_FILE_NAME), config).unwrap();
+        let mut garage = Self { s3_address, process: None, directory };
+        garage.start_server().await;
+        garage.create_buckets();
+        garage
+    }
 
-        let node_address = run_command(&mut build_command("node id --quiet"));
+    pub async fn start_server(&mut self) {
+        self.process = Some(ServerProcess::start(&mut self.build_command("server"), self.s3_address).await);
+    }
+
+    /// Keeps the stored objects for the next `start_server`.
+    pub fn stop_server(&mut self) {
+        self.process = None;
+    }
+
+    fn create_buckets(&self) {
+        let run_garage = |arguments: &str| run_command(&mut self.build_command(arguments));
+        let node_address = run_garage("node id --quiet");
         let (node_id, _) = node_address.split_once('@').unwrap();
-        run_command(&mut build_command(&format!("layout assign --zone test --capacity 1G {node_id}")));
-        run_command(&mut build_command("layout apply --version 1"));
-        run_command(&mut build_command(&format!("key import --yes {ACCESS_KEY_ID} {SECRET}")));
+        run_garage(&format!("layout assign --zone test --capacity 1G {node_id}"));
+        run_garage("layout apply --version 1");
+        run_garage(&format!("key import --yes {ACCESS_KEY_ID} {SECRET}"));
         for bucket in ["vikha-content", "vikha-photos"] {
-            run_command(&mut build_command(&format!("bucket create {bucket}")));
-            run_command(&mut build_command(&format!("bucket allow --read --write --key {ACCESS_KEY_ID} {bucket}")));
+            run_garage(&format!("bucket create {bucket}"));
+            run_garage(&format!("bucket allow --read --write --key {ACCESS_KEY_ID} {bucket}"));
         }
-        Self { endpoint: format!("http://{s3_address}"), _process: process, _directory: directory }
+    }
+
+    fn build_command(&self, arguments: &str) -> Command {
+        let mut command = Command::new("garage");
+        command.env("GARAGE_CONFIG_FILE", self.directory.path().join(CONFIG_FILE_NAME)).env("RUST_LOG", "error");
+        command.args(arguments.split(' '));
+        command
     }
 }

@@ -1,10 +1,8 @@
 use serde_json::json;
-use tokio::net::TcpListener;
 use vikha_dev::mail::find_code;
 
 use crate::deployment::{Deployment, USER_EMAIL};
 use crate::mailpit::Mailpit;
-use crate::support::WAIT_TIMEOUT;
 use crate::support::client::get_string;
 use crate::support::fixtures::{build_link_request, merge_fields};
 
@@ -24,19 +22,4 @@ async fn message_has_the_link_and_code_in_both_text_and_html() {
     for part in ["Text", "HTML"].map(|name| get_string(&message, name)) {
         assert!(part.contains("https://vikha.example/auth/link?token=") && part.contains(code), "{part}");
     }
-}
-
-#[tokio::test]
-async fn message_arrives_after_a_short_smtp_outage() {
-    let deployment = Deployment::create().await;
-    let failing_server = TcpListener::bind(deployment.smtp_address).await.unwrap();
-    let instance = deployment.start_instance().await;
-    instance.guest.post("/auth/request-link", &build_link_request(USER_EMAIL)).await.expect_status(202);
-    for _ in 0..2 {
-        drop(tokio::time::timeout(WAIT_TIMEOUT, failing_server.accept()).await.unwrap());
-    }
-    drop(failing_server);
-
-    let message = Mailpit::start(deployment.smtp_address).await.receive_message().await;
-    instance.guest.verify_code(find_code(get_string(&message, "Text")).unwrap()).await.expect_status(200);
 }

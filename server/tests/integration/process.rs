@@ -39,6 +39,7 @@ pub fn find_free_address() -> SocketAddr {
 /// Runs `command` to successful completion and returns its standard output.
 pub fn run_command(command: &mut Command) -> String {
     let output = command.output().unwrap();
-    assert!(output.status.success(), "{command:?} failed: {}", String::from_utf8_lossy(&output.stderr));
-    String::from_utf8(output.stdout).unwrap()
+    let [stdout, stderr] = [&output.stdout, &output.stderr].map(|bytes| String::from_utf8_lossy(bytes));
+    assert!(output.status.success(), "{command:?} failed: {stdout}{stderr}");
+    stdout.into_owned()
 }
