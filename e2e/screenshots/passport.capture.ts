@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import { openSignedIn } from '../support/session';
+import { attachPhoto, createServerVisit, saveVisit } from '../support/visit-form';
 import { expect, test } from './capture';
 
 async function scrollBy(page: Page, distance: number) {
@@ -25,6 +25,25 @@ test('passport before the first visit', async ({ page, server, captureState }) =
 
   await page.getByRole('button', { name: 'Share progress' }).click();
   await captureState('share-empty');
+});
+
+test('passport with a first visit that waits to sync', async ({ page, server, captureState }) => {
+  const photo = sharp({ create: { width: 900, height: 600, channels: 3, background: '#7A8F6A' } });
+  await page.route('**:8080/visits', (route) => route.abort());
+  await openSignedIn(page, await server.createSession(), '/log-visit?placeId=colosseum');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Came at seven and had the upper gallery to myself.');
+  await attachPhoto(page, 'Choose photo', await photo.jpeg().toBuffer());
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await saveVisit(page);
+
+  await page.goto('/passport');
+  await expect(page.getByRole('tab', { name: 'Stamps' })).toBeVisible();
+  await scrollBy(page, 270);
+  await captureState('passport-first-visit');
+
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await captureState('passport-journal-pending');
 });
 
 test('passport of a traveller', async ({ page, server, captureState }) => {
@@ -65,10 +84,7 @@ test('passport with a completed premium collection, locked and offline', async (
 }) => {
   const session = await server.createSession('lapsed');
   const { places } = await server.callApi('GET', '/collections/byzantium');
-  for (const place of places) {
-    const body = { id: randomUUID(), placeId: place.id, visitDate: '2024-05-09', note: null, verifiedByLocation: true };
-    await server.callApi('POST', '/visits', { sessionToken: session.sessionToken, body });
-  }
+  for (const place of places) await createServerVisit(server, session, place.id, { verifiedByLocation: true });
   await openSignedIn(page, session, '/passport');
   await expect(page.getByRole('img', { name: 'Journey complete: Byzantium' })).toBeVisible();
 

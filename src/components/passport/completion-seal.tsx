@@ -19,7 +19,7 @@ export function CompletionSeal({ collection, chapterIndex, size }: CompletionSea
   const chapter = chapterIndex === null ? undefined : collection.chapters[chapterIndex];
   const numeral = chapterIndex === null ? undefined : formatChapterNumeral(chapterIndex);
   const title = formatText((chapter ?? collection).title);
-  const caption = t(chapter ? 'passport.chapterComplete' : 'passport.collectionComplete');
+  const caption = t(chapter ? 'visit.chapterComplete' : 'visit.collectionComplete');
 
   return (
     <View accessible role="img" aria-label={`${caption}: ${title}`}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useTranslation } from 'react-i18next';
 import { View, XStack, YStack } from 'tamagui';
@@ -10,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Label } from '@/components/ui/label';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { openVisitForm } from '@/components/visit/open-visit-form';
 import { VisitPhoto } from '@/components/visit/visit-photo';
 import { useFormatters } from '@/hooks/use-formatters';
 import { joinMeta } from '@/lib/localized-text';
@@ -24,8 +24,8 @@ export function JournalEntry({ visit, place }: { visit: LocalVisit; place: Catal
   return (
     <Card mb="$rowGap">
       <Touchable
-        accessibilityHint={t('passport.editVisitHint')}
-        onPress={() => router.push(`/log-visit?placeId=${place.id}&visitId=${visit.id}`)}
+        accessibilityHint={t('visit.editHint')}
+        onPress={() => openVisitForm({ placeId: place.id, visitId: visit.id })}
       >
         {visit.photoKey !== null && (
           <View aspectRatio={3 / 2}>
@@ -40,7 +40,7 @@ export function JournalEntry({ visit, place }: { visit: LocalVisit; place: Catal
             <YStack flex={1} gap={2}>
               <ContentText variant="rowTitle" value={place.title} />
               <Text variant="meta">{joinMeta(formatVisitDate(visit), formatCountry(place.country))}</Text>
-              {visit.verifiedByLocation && <Label icon={MapPinCheck} color="visited" text={t('passport.verified')} />}
+              {visit.verifiedByLocation && <Label icon={MapPinCheck} color="visited" text={t('visit.verified')} />}
               {visit.isPending && <PendingLabel />}
             </YStack>
           </XStack>

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { RefObject } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
@@ -17,79 +18,78 @@ import { listVisitedCollections, listVisitYears, type JournalFilter } from '@/li
 
 import { FILTER_LABEL_KEYS } from './journal-filters';
 
-interface FilterOptionsProps {
-  field: keyof JournalFilter;
-  filter: JournalFilter;
-  onChange: (filter: JournalFilter) => void;
-}
-
-function FilterOptions({ field, filter, onChange }: FilterOptionsProps) {
-  const { t } = useTranslation();
+/** The values of `field` that match at least one visit. */
+function useFilterOptions(field: keyof JournalFilter): { value: string; label: string }[] {
   const { formatText } = useFormatters();
   const catalog = useCatalog();
   const visitById = useTravel((travel) => travel.visitById);
   const visitsByPlaceId = useTravel((travel) => travel.visitsByPlaceId);
-  const options =
-    field === 'year'
-      ? listVisitYears([...visitById.values()]).map((year) => ({ value: year, label: year }))
-      : listVisitedCollections(catalog, visitsByPlaceId).map(({ id, title }) => ({
-          value: id,
-          label: formatText(title),
-        }));
 
-  return (
-    <FlatList
-      role="radiogroup"
-      nestedScrollEnabled
-      data={[{ value: null, label: t(FILTER_LABEL_KEYS[field].all) }, ...options]}
-      keyExtractor={({ value }) => value ?? ''}
-      contentContainerStyle={{ paddingHorizontal: 6, paddingBottom: 16 }}
-      renderItem={({ item: { value, label } }) => (
-        <Row
-          role="radio"
-          title={label}
-          aria-checked={value === filter[field]}
-          accessory={value === filter[field] ? <Icon icon={Check} color="accent" /> : null}
-          onPress={() => onChange({ ...filter, [field]: value })}
-        />
-      )}
-    />
-  );
+  if (field === 'year') return listVisitYears([...visitById.values()]).map((year) => ({ value: year, label: year }));
+  return listVisitedCollections(catalog, visitsByPlaceId).map(({ id, title }) => ({
+    value: id,
+    label: formatText(title),
+  }));
 }
 
-/** Offers the values of `field` that the user's visits have, and closes on a choice. */
-export function JournalFilterSheet({
-  sheetRef,
-  field,
-  filter,
-  onChange,
-}: FilterOptionsProps & { sheetRef: RefObject<SheetRef | null> }) {
+interface JournalFilterSheetProps {
+  field: keyof JournalFilter;
+  selectedValue: string | null;
+  onSelect: (value: string | null) => void;
+  onDismiss: () => void;
+}
+
+/** Presents itself when mounted, and closes on a choice. */
+export function JournalFilterSheet({ field, selectedValue, onSelect, onDismiss }: JournalFilterSheetProps) {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const sheetRef = useRef<SheetRef>(null);
+  const options = useFilterOptions(field);
+  const labelKeys = FILTER_LABEL_KEYS[field];
 
-  function closeSheet() {
+  function selectValue(value: string | null) {
+    onSelect(value);
     void sheetRef.current?.dismiss();
-  }
-
-  function applyFilter(nextFilter: JournalFilter) {
-    onChange(nextFilter);
-    closeSheet();
   }
 
   return (
     <Sheet
       ref={sheetRef}
       detents={[0.55, 0.9]}
+      initialDetentIndex={0}
       scrollable
+      onDidDismiss={onDismiss}
       header={
         <XStack items="center" pl={20} pr={8} pt={18}>
           <Text variant="cardTitle" role="heading" aria-level={2} flex={1}>
-            {t(FILTER_LABEL_KEYS[field].title)}
+            {t(labelKeys.title)}
           </Text>
-          <IconButton icon={X} variant="plain" color="muted" label={t('common.close')} onPress={closeSheet} />
+          <IconButton
+            icon={X}
+            variant="plain"
+            color="muted"
+            label={t('common.close')}
+            onPress={() => sheetRef.current?.dismiss()}
+          />
         </XStack>
       }
     >
-      <FilterOptions field={field} filter={filter} onChange={applyFilter} />
+      <FlatList
+        role="radiogroup"
+        nestedScrollEnabled
+        data={[{ value: null, label: t(labelKeys.all) }, ...options]}
+        keyExtractor={({ value }) => value ?? ''}
+        contentContainerStyle={{ paddingHorizontal: 6, paddingBottom: bottom + 12 }}
+        renderItem={({ item: { value, label } }) => (
+          <Row
+            role="radio"
+            title={label}
+            aria-checked={value === selectedValue}
+            accessory={value === selectedValue ? <Icon icon={Check} color="accent" /> : null}
+            onPress={() => selectValue(value)}
+          />
+        )}
+      />
     </Sheet>
   );
 }

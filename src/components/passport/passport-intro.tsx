@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 
-import { Stamp } from '@/components/artwork/stamp';
 import { BrowseButton } from '@/components/navigation/browse-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenSignIn } from '@/hooks/use-open-sign-in';
 import { useIsSignedIn } from '@/hooks/use-travel';
-import { findPlaces, getPlaceHue } from '@/lib/catalog-index';
+import { findPlaces } from '@/lib/catalog-index';
 
+import { UndatedStamp } from './undated-stamp';
 import { WorldMap } from './world-map';
 
 const NO_PLACE_IDS = new Set<string>();
@@ -25,7 +24,6 @@ const SAMPLE_LAYOUTS = [
 
 function SampleStamps() {
   const { t } = useTranslation();
-  const { formatText } = useFormatters();
   const catalog = useCatalog();
   const size = useWindowDimensions().width * 0.28;
   const freeCoverIds = catalog.collections
@@ -40,14 +38,7 @@ function SampleStamps() {
         if (!place) return null;
         return (
           <View key={index} rotate={rotate} y={offsetY * size}>
-            <Stamp
-              place={place}
-              collectionId={place.collectionId}
-              hue={getPlaceHue(catalog, place)}
-              title={formatText(place.title)}
-              dateLabel={t('passport.sampleDate')}
-              size={size}
-            />
+            <UndatedStamp place={place} caption={t('passport.sampleDate')} size={size} />
           </View>
         );
       })}

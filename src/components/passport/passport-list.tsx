@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, YStack } from 'tamagui';
 
@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenList } from '@/components/ui/screen-list';
 import { Segments } from '@/components/ui/segments';
-import type { SheetRef } from '@/components/ui/sheet';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useProgress } from '@/hooks/use-progress';
 import { useTravel } from '@/hooks/use-travel';
@@ -53,17 +52,11 @@ export function PassportList() {
   const { t } = useTranslation();
   const [section, setSection] = useState<Section>('collections');
   const [filter, setFilter] = useState(EMPTY_JOURNAL_FILTER);
-  const [filterField, setFilterField] = useState<keyof JournalFilter>('collectionId');
-  const sheetRef = useRef<SheetRef>(null);
+  const [editedField, setEditedField] = useState<keyof JournalFilter | null>(null);
   const hasVisits = useTravel((travel) => travel.visitById.size > 0);
   const progress = useProgress();
   const visibleSection = hasVisits ? section : 'collections';
   const items = usePassportItems(visibleSection, progress, filter);
-
-  function editFilter(field: keyof JournalFilter) {
-    setFilterField(field);
-    void sheetRef.current?.present();
-  }
 
   const header = (
     <YStack px="$cardMargin" pb={6} gap={6}>
@@ -75,7 +68,7 @@ export function PassportList() {
           onChange={setSection}
         />
       )}
-      {visibleSection === 'journal' && <JournalFilters filter={filter} onEdit={editFilter} />}
+      {visibleSection === 'journal' && <JournalFilters filter={filter} onEdit={setEditedField} />}
     </YStack>
   );
 
@@ -99,8 +92,14 @@ export function PassportList() {
         ListHeaderComponent={header}
         ListEmptyComponent={visibleSection === 'journal' ? noMatchState : null}
       />
-      {visibleSection === 'journal' && (
-        <JournalFilterSheet sheetRef={sheetRef} field={filterField} filter={filter} onChange={setFilter} />
+      {editedField !== null && (
+        <JournalFilterSheet
+          key={editedField}
+          field={editedField}
+          selectedValue={filter[editedField]}
+          onSelect={(value) => setFilter({ ...filter, [editedField]: value })}
+          onDismiss={() => setEditedField(null)}
+        />
       )}
     </>
   );

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'tamagui';
 
 import { openPlace } from '@/components/place/open-place';
-import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { PlaceStamp } from '@/components/visit/place-stamp';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTravel } from '@/hooks/use-travel';
 import type { CatalogPlace } from '@/lib/types';
+
+import { UndatedStamp } from './undated-stamp';
 
 interface StampSlotProps {
   place: CatalogPlace;
@@ -16,7 +17,7 @@ interface StampSlotProps {
   collectionId?: string;
 }
 
-/** Links to `place` with its stamp, or with the outline of one until it is visited. */
+/** Links to `place` with its stamp, which is faded until the place is visited. */
 export function StampSlot({ place, size, collectionId }: StampSlotProps) {
   const { t } = useTranslation();
   const title = useFormatters().formatText(place.title);
@@ -31,19 +32,8 @@ export function StampSlot({ place, size, collectionId }: StampSlotProps) {
       {visits ? (
         <PlaceStamp place={place} visits={visits} size={size} />
       ) : (
-        <View
-          width={size}
-          height={size}
-          p={6}
-          justify="center"
-          rounded={size / 2}
-          borderWidth={1.5}
-          borderStyle="dashed"
-          borderColor="$divider"
-        >
-          <Text variant="caption" text="center" numberOfLines={3} maxFontSizeMultiplier={1.2}>
-            {title}
-          </Text>
+        <View opacity={0.25}>
+          <UndatedStamp place={place} caption={t('passport.notYet')} size={size} />
         </View>
       )}
     </Touchable>

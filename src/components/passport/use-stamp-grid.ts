@@ -3,14 +3,15 @@ import { useWindowDimensions } from 'react-native';
 export const STAMP_GAP = 8;
 /** The page margins and a card's padding, on both sides. */
 const HORIZONTAL_INSET = 48;
-const TARGET_CELL_WIDTH = 108;
-const MAX_SCALE = 1.5;
+const LARGE_FONT_SCALE = 1.3;
+const MAX_CELL_WIDTH = 140;
+const LARGE_FONT_MAX_CELL_WIDTH = 210;
 
 /** Fits stamps across a card. A stamp's text is part of its drawing, so large text gets larger stamps instead. */
-export function useStampGrid(): { columnCount: number; stampSize: number } {
+export function useStampGrid(): { rowWidth: number; columnCount: number; stampSize: number } {
   const { width, fontScale } = useWindowDimensions();
-  const rowWidth = width - HORIZONTAL_INSET + STAMP_GAP;
-  const scale = Math.min(Math.max(fontScale, 1), MAX_SCALE);
-  const columnCount = Math.max(scale > 1.25 ? 2 : 3, Math.floor(rowWidth / (TARGET_CELL_WIDTH * scale)));
-  return { columnCount, stampSize: Math.floor(rowWidth / columnCount - STAMP_GAP) };
+  const rowWidth = width - HORIZONTAL_INSET;
+  const maxCellWidth = fontScale < LARGE_FONT_SCALE ? MAX_CELL_WIDTH : LARGE_FONT_MAX_CELL_WIDTH;
+  const columnCount = Math.floor((rowWidth + STAMP_GAP) / maxCellWidth) + 1;
+  return { rowWidth, columnCount, stampSize: Math.floor((rowWidth + STAMP_GAP) / columnCount) - STAMP_GAP };
 }

@@ -25,12 +25,13 @@ const DEFAULT_SCENE = { place: { id: 'castle', kind: 'castle', backdrop: 'hills'
 function CardText({ size, ...props }: Omit<TextProps, 'size'> & { size: number }) {
   return (
     <Text
+      // Tamagui applies props in order, so the sizes must follow the variant.
+      {...props}
       allowFontScaling={false}
       maxFontSizeMultiplier={1}
       numberOfLines={1}
       fontSize={size}
       lineHeight={size * 1.4}
-      {...props}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { wrapLongitude } from '../map-camera';
 import type { Coordinates } from '../types';
 
 export interface MapPoint {
@@ -26,6 +27,5 @@ export function projectFromMeridian(lngOffset: number, lat: number): MapPoint {
 }
 
 export function projectCoordinates({ lat, lng }: Coordinates): MapPoint {
-  const lngOffset = lng - CENTRAL_MERIDIAN;
-  return projectFromMeridian(lngOffset < -180 ? lngOffset + 360 : lngOffset, lat);
+  return projectFromMeridian(wrapLongitude(lng - CENTRAL_MERIDIAN), lat);
 }
