@@ -52,6 +52,7 @@ test('a point picked by dragging the map is searched on the server', async ({ pa
   await page.getByRole('button', { name: 'Search here' }).click();
 
   const { places } = await (await nearbyResponse).json();
-  await expect(page.getByText('13.356, 103.859')).toBeVisible();
+  // At the picker's zoom, 8 px north of Bayon's latitude 13.441 is 0.086 degrees.
+  await expect(page.getByText('13.527, 103.859')).toBeVisible();
   await expect(page.getByRole('link').first()).toContainText(places[0].title.en);
 });

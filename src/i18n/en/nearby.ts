@@ -5,7 +5,7 @@ export const nearby = {
   allowInSettings: 'Allow location in Settings',
   choosePoint: 'Choose a point on the map',
   pickerHint: 'Move the map to put the pin where you want to look.',
-  searchPlace: 'Or find a place by name',
+  searchPlace: 'Or search by name',
   searchHere: 'Search here',
   backToMap: 'Back to the map',
   locating: 'Finding your location…',

@@ -8,7 +8,7 @@ export const nearby: UkrainianMessages<typeof english> = {
   allowInSettings: 'Дозволити геолокацію в налаштуваннях',
   choosePoint: 'Обрати точку на мапі',
   pickerHint: 'Посуньте мапу так, щоб позначка стала там, де шукати.',
-  searchPlace: 'Або знайдіть місце за назвою',
+  searchPlace: 'Або знайти за назвою',
   searchHere: 'Шукати тут',
   backToMap: 'Назад до мапи',
   locating: 'Визначаємо, де ви…',

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import NativeMapView, {
   Marker,
   PROVIDER_GOOGLE,
@@ -7,7 +7,6 @@ import NativeMapView, {
   type MapMarker as NativeMarker,
   type MapPressEvent,
 } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapCamera } from '@/lib/map-camera';
 
@@ -28,6 +27,11 @@ async function readNativeCamera(map: NativeMapView | null): Promise<MapCamera | 
   const camera = await map?.getCamera().catch(() => undefined);
   if (camera?.zoom === undefined) return null;
   return { lat: camera.center.latitude, lng: camera.center.longitude, zoom: camera.zoom };
+}
+
+async function moveNativeCamera(map: NativeMapView | null, camera: Camera): Promise<void> {
+  if (await AccessibilityInfo.isReduceMotionEnabled()) map?.setCamera(camera);
+  else map?.animateCamera(camera, { duration: CAMERA_ANIMATION_MS });
 }
 
 function GoogleMarker({ marker: { lat, lng, label, content, zIndex, onPress } }: { marker: MapMarker }) {
@@ -74,7 +78,6 @@ export function GoogleMapView({
   onPress,
 }: MapViewProps) {
   const mapRef = useRef<NativeMapView>(null);
-  const isMotionReduced = useReducedMotion();
   // iOS applies `initialCamera` again whenever its value changes.
   const [mountCamera] = useState(() => toNativeCamera(initialCamera));
   const [isReady, setIsReady] = useState(false);
@@ -91,10 +94,8 @@ export function GoogleMapView({
 
   // The native map drops a move that arrives before it is ready.
   useEffect(() => {
-    if (!isReady || !requestedCamera) return;
-    if (isMotionReduced) mapRef.current?.setCamera(requestedCamera);
-    else mapRef.current?.animateCamera(requestedCamera, { duration: CAMERA_ANIMATION_MS });
-  }, [isReady, requestedCamera, isMotionReduced]);
+    if (isReady && requestedCamera) void moveNativeCamera(mapRef.current, requestedCamera);
+  }, [isReady, requestedCamera]);
 
   function handleReady() {
     setIsReady(true);
