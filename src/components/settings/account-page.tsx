@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SIGN_IN_SCENE } from '@/components/sign-in/sign-in-hero';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { NavigationBar } from '@/components/ui/navigation-bar';
@@ -21,7 +22,7 @@ export function AccountPage({ title, children }: { title: string; children: (use
         children(user)
       ) : (
         <ScreenScrollView>
-          <EmptyState scene={{ kind: 'gate', backdrop: 'hills', hue: 18 }} title={t('settings.signInRequired')}>
+          <EmptyState scene={SIGN_IN_SCENE} title={t('settings.signInRequired')}>
             <Button label={t('common.signIn')} onPress={openSignIn} />
           </EmptyState>
         </ScreenScrollView>

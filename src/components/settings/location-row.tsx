@@ -33,7 +33,6 @@ export function LocationRow() {
       icon={MapPin}
       title={t('settings.location')}
       value={permission && t(PERMISSION_KEYS[permission])}
-      description={t('settings.locationHint')}
       onPress={changePermission}
     />
   );

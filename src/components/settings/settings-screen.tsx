@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
+import Lock from 'lucide-react-native/icons/lock';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
+import { Hint } from '@/components/ui/hint';
 import { NavigationBar } from '@/components/ui/navigation-bar';
 import { Row, RowGroup } from '@/components/ui/row-group';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
@@ -58,6 +60,7 @@ export function SettingsScreen() {
           />
           <LocationRow />
         </RowGroup>
+        <Hint icon={Lock} text={t('settings.locationHint')} />
         <RowGroup title={t('settings.dataGroup')}>
           <DownloadsRow />
           {user && <SyncRow />}

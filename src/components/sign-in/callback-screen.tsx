@@ -13,9 +13,9 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useServices } from '@/hooks/use-services';
 import { handleCallback, type CallbackParams } from '@/services/auth/sign-in';
 
+import { SIGN_IN_SCENE } from './sign-in-hero';
 import { useLeaveWhenSignedIn } from './use-leave-when-signed-in';
 
-const PENDING_SCENE = { kind: 'gate', backdrop: 'hills', hue: 18 } as const;
 const FAILURE_SCENE = { kind: 'city-wall', backdrop: 'hills', hue: 18 } as const;
 
 function CallbackStatus({ linkToken, error }: CallbackParams) {
@@ -42,7 +42,7 @@ function CallbackStatus({ linkToken, error }: CallbackParams) {
     );
   }
   return (
-    <EmptyState scene={PENDING_SCENE} title={t('signIn.verifying')}>
+    <EmptyState scene={SIGN_IN_SCENE} title={t('signIn.verifying')}>
       <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />
     </EmptyState>
   );

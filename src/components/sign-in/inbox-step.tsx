@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, XStack, YStack } from 'tamagui';
 
@@ -25,7 +26,9 @@ export function InboxStep({ onChangeAddress }: { onChangeAddress: () => void }) 
   const { formatError } = useFormatters();
   const { secureStorage } = useServices();
   const language = useLanguage();
-  const { address, sentAt } = useSignInEmail();
+  // Read once, because signing in clears the store while this screen is still closing.
+  const [address] = useState(useSignInEmail((state) => state.address));
+  const sentAt = useSignInEmail((state) => state.sentAt);
   const secondsLeft = useCountdown(sentAt, RESEND_DELAY_SECONDS);
   const resend = useMutation({ mutationFn: () => requestSignInEmail(secureStorage, address, language) });
   useAnnouncement(t(resend.isSuccess ? 'signIn.resent' : 'signIn.inboxTitle'));

@@ -16,7 +16,7 @@ export function FormScrollView({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <YStack grow={1} gap={16} px="$textMargin" pb={bottomInset + 8}>
+      <YStack grow={1} gap={16} px="$cardMargin" pb={bottomInset + 8}>
         {children}
       </YStack>
     </KeyboardAwareScrollView>

@@ -24,6 +24,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
       <View bg="$surface" rounded="$card" borderWidth={1.5} borderColor={error ? '$accent' : borderColor}>
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={1.5}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[{ minHeight: 50, paddingHorizontal: 14, fontSize: 17 }, style]}

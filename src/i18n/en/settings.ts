@@ -30,7 +30,7 @@ export const settings = {
   dark: 'Dark',
 
   location: 'Location',
-  locationHint: 'Optional. Your position never leaves this phone.',
+  locationHint: 'Location is optional and never leaves this phone.',
   locationGranted: 'Allowed',
   locationUndetermined: 'Not asked yet',
   locationDenied: 'Not allowed',
@@ -42,7 +42,7 @@ export const settings = {
   syncPending: 'Waiting: {{value}}',
   syncRejected: 'Needs attention',
   export: 'Export my data',
-  exportHint: 'Visits, notes, saved places and photos in one archive',
+  exportHint: 'Visits, notes, photos and saved places',
   exporting: 'Preparing your archive…',
 
   signOut: 'Sign out',

@@ -33,9 +33,9 @@ export const settings: UkrainianMessages<typeof english> = {
   dark: 'Темна',
 
   location: 'Геолокація',
-  locationHint: 'Необов’язкова. Ваші координати не залишають телефона.',
+  locationHint: 'Геолокація необов’язкова, а ваші координати не залишають телефона.',
   locationGranted: 'Дозволено',
-  locationUndetermined: 'Ще не запитували',
+  locationUndetermined: 'Не вибрано',
   locationDenied: 'Заборонено',
   systemSettingsFailed: 'Щоб змінити це, відкрийте налаштування телефона й виберіть Vikha.',
 
@@ -45,7 +45,7 @@ export const settings: UkrainianMessages<typeof english> = {
   syncPending: 'У черзі: {{value}}',
   syncRejected: 'Потребує уваги',
   export: 'Експортувати мої дані',
-  exportHint: 'Візити, нотатки, збережені місця й фото в одному архіві',
+  exportHint: 'Візити, нотатки, фото та збережене',
   exporting: 'Готуємо архів…',
 
   signOut: 'Вийти',
@@ -85,7 +85,7 @@ export const settings: UkrainianMessages<typeof english> = {
   nameOrigin: 'Віха вказує шлях у дорозі й позначає поворотну подію в історії.',
   methodHeading: 'Як створено тексти',
   method:
-    'Тексти обома мовами написала мовна модель штучного інтелекту, і історик їх іще не перевіряв. Вона ж дібрала місця, їхні позначки та книжки до них.',
+    'Тексти обома мовами написала мовна модель штучного інтелекту, і історик їх іще не перевіряв. Модель також дібрала місця, їхні позначки та книжки до них.',
   methodAdvice:
     'Кожне місце має список джерел. Звіртеся з ними, перш ніж цитувати, а перед поїздкою перевірте, чи відкрито доступ.',
   labelsHeading: 'Що означають позначки',
@@ -98,7 +98,7 @@ export const settings: UkrainianMessages<typeof english> = {
   wikipediaCredit: 'Назви й координати від дописувачів',
   unescoCredit: 'Список всесвітньої спадщини',
   pleiadesCredit:
-    'Давні місця від Ancient World Mapping Center та Institute for the Study of the Ancient World · CC BY 3.0',
+    'Давні місця від Ancient World Mapping Center та Institute for the Study of the Ancient World · CC\u00a0BY\u00a03.0',
   geonamesCredit: 'Координати · CC BY 4.0',
   commonsCredit: 'Фото. Біля кожного вказано автора й ліцензію',
   naturalEarthCredit: 'Обриси суходолу й водойм · Суспільне надбання',

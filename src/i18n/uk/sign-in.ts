@@ -2,11 +2,11 @@ import type { signIn as english } from '../en/sign-in';
 import type { UkrainianMessages } from '../ukrainian-messages';
 
 export const signIn: UkrainianMessages<typeof english> = {
-  defaultTitle: 'Відкрийте свій паспорт',
+  defaultTitle: 'Заведіть паспорт',
   defaultMessage: 'Зберігайте місця, додавайте візити й збирайте штампи на всіх своїх пристроях.',
   saveTitle: 'Збережіть для поїздки',
   saveMessage: 'Увійдіть, і це місце одразу з’явиться у збереженому.',
-  logVisitTitle: 'Отримайте свій штамп',
+  logVisitTitle: 'Отримайте штамп',
   logVisitMessage: 'Увійдіть, щоб додати візит. Ваші нотатки й фото бачите лише ви.',
   subscribeTitle: 'Один крок до Premium',
   subscribeMessage: 'Premium прив’язано до облікового запису, тож він діє на всіх ваших пристроях.',
