@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { getPhotoPath, loadPhotoUri } from '@/services/visit-photos';
 import { useAccount } from '@/store/use-account';
+import { useIsOffline } from '@/store/use-connection';
 
 import { useServices } from './use-services';
 
@@ -9,8 +10,10 @@ import { useServices } from './use-services';
 export function usePhotoUri(photoKey: string): { uri: string | null; isError: boolean } {
   const { files } = useServices();
   const userId = useAccount((state) => state.account?.userId);
+  const isOffline = useIsOffline();
   const { data, isError } = useQuery({
-    queryKey: ['visit-photo', userId, photoKey],
+    // With isOffline in the key, a failed download repeats as soon as the server answers again.
+    queryKey: ['visit-photo', userId, photoKey, isOffline],
     queryFn: userId ? () => loadPhotoUri(files, userId, photoKey) : skipToken,
     initialData: () => (userId && files.getUri(getPhotoPath(userId, photoKey))) ?? undefined,
     staleTime: Infinity,

@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { View, YStack } from 'tamagui';
@@ -40,6 +40,7 @@ export function SavedRow({ place, fix }: { place: CatalogPlace; fix: Coordinates
   const { t } = useTranslation();
   const { formatText, formatDistance } = useFormatters();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
   const isPending = useTravel(({ operations }) =>
     operations.some(({ kind, placeId }) => kind === 'setSaved' && placeId === place.id),
   );
@@ -48,15 +49,25 @@ export function SavedRow({ place, fix }: { place: CatalogPlace; fix: Coordinates
   // The list recycles a swiped row for another place.
   useLayoutEffect(() => swipeable.current?.reset(), [place.id]);
 
+  // Unlike a finger, a mouse ends a swipe with a click, which must not open the place.
+  const clickHandlers = { onClickCapture: (event: SyntheticEvent) => isSwiping.current && event.stopPropagation() };
+
   function removePlace() {
+    isSwiping.current = false;
     void selectionAsync();
     setSaved(place.id, false);
     showToast(t('saved.removed', { title }), { label: t('common.undo'), onPress: () => setSaved(place.id, true) });
   }
 
   return (
-    <View px="$cardMargin" pb="$rowGap">
-      <Swipeable ref={swipeable} renderRightActions={() => <RemoveAction />} onSwipeableOpen={removePlace}>
+    <View px="$cardMargin" pb="$rowGap" {...clickHandlers}>
+      <Swipeable
+        ref={swipeable}
+        renderRightActions={() => <RemoveAction />}
+        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+        onSwipeableClose={() => (isSwiping.current = false)}
+        onSwipeableOpen={removePlace}
+      >
         <PlaceRow
           place={place}
           status={

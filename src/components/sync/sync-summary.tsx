@@ -14,7 +14,13 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Account } from '@/store/use-account';
-import { useIsOffline } from '@/store/use-connection';
+import { useConnection, useIsOffline } from '@/store/use-connection';
+
+async function attemptSync({ requestSync, travel }: Account): Promise<'complete' | 'incomplete'> {
+  await requestSync();
+  const isQueueEmpty = travel.getState().operations.length === 0;
+  return isQueueEmpty && useConnection.getState().isServerReachable ? 'complete' : 'incomplete';
+}
 
 interface SyncSummaryProps {
   account: Account;
@@ -28,8 +34,8 @@ export function SyncSummary({ account, pendingCount, rejectionCount }: SyncSumma
   const {
     mutate: requestSync,
     isPending: isSyncing,
-    isSuccess: hasAttempted,
-  } = useMutation({ mutationFn: account.requestSync });
+    data: outcome,
+  } = useMutation({ mutationFn: () => attemptSync(account) });
 
   function describeState() {
     if (pendingCount > 0) {
@@ -52,8 +58,8 @@ export function SyncSummary({ account, pendingCount, rejectionCount }: SyncSumma
   }
 
   const { icon, color, title, message } = describeState();
-  const hasFailed = hasAttempted && (isOffline || pendingCount > 0);
-  useAnnouncement(hasAttempted && !hasFailed ? title : undefined);
+  const hasFailed = outcome === 'incomplete' && (isOffline || pendingCount > 0);
+  useAnnouncement(outcome === 'complete' ? title : undefined);
 
   return (
     <Card p={16} gap={14}>

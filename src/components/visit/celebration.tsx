@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal, YStack } from 'tamagui';
 
 import { Seal } from '@/components/artwork/seal';
@@ -14,7 +15,6 @@ import type { Completion } from '@/lib/completions';
 import { formatChapterNumeral } from '@/lib/roman-numeral';
 import type { CatalogPlace, LocalVisit } from '@/lib/types';
 import { endCelebration, useCelebration } from '@/store/use-celebration';
-import { FLOATING_SHADOW } from '@/tamagui.config';
 
 import { PlaceStamp } from './place-stamp';
 import { StampPress } from './stamp-press';
@@ -26,15 +26,15 @@ function CelebrationCard({ title, subtitle, children }: { title: string; subtitl
   return (
     <YStack
       role="status"
-      width={280}
+      width={256}
       items="center"
       gap={4}
-      p={20}
+      p={16}
       rounded="$sheet"
       bg="$surface"
       borderWidth={StyleSheet.hairlineWidth}
       borderColor="$divider"
-      boxShadow={FLOATING_SHADOW}
+      boxShadow="0 12px 48px rgba(0, 0, 0, 0.35)"
     >
       <StampPress>{children}</StampPress>
       <Text variant="rowTitle" text="center" pt={8} maxFontSizeMultiplier={1.5}>
@@ -54,7 +54,7 @@ function SealCard({ completion: { hue, title, chapterIndex } }: { completion: Co
   const numeral = chapterIndex === null ? undefined : formatChapterNumeral(chapterIndex);
   return (
     <CelebrationCard title={caption} subtitle={titleText}>
-      <Seal hue={hue} title={titleText} caption={caption} numeral={numeral} size={216} />
+      <Seal hue={hue} title={titleText} caption={caption} numeral={numeral} size={196} />
     </CelebrationCard>
   );
 }
@@ -68,6 +68,7 @@ function CelebrationSequence({ place, visits, completions }: CelebrationProps & 
   const { t } = useTranslation();
   const { formatText } = useFormatters();
   const catalog = useCatalog();
+  const { top } = useSafeAreaInsets();
   // Step 0 is the stamp; each later step is the seal of one completion.
   const [stepIndex, setStepIndex] = useState(0);
   const completion = completions[stepIndex - 1];
@@ -84,7 +85,7 @@ function CelebrationSequence({ place, visits, completions }: CelebrationProps & 
       <Animated.View
         entering={FadeIn}
         exiting={FadeOut}
-        style={[StyleSheet.absoluteFill, { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' }]}
+        style={[StyleSheet.absoluteFill, { alignItems: 'center', paddingTop: top + 8, pointerEvents: 'none' }]}
       >
         {completion ? (
           <SealCard key={completion.id} completion={completion} />
@@ -92,7 +93,7 @@ function CelebrationSequence({ place, visits, completions }: CelebrationProps & 
           <CelebrationCard title={t('visit.stampEarned')} subtitle={formatText(place.title)}>
             {/* On a phone the portal renders at its host, which is above the catalog's provider. */}
             <CatalogContext value={catalog}>
-              <PlaceStamp place={place} visits={visits} size={184} />
+              <PlaceStamp place={place} visits={visits} size={164} />
             </CatalogContext>
           </CelebrationCard>
         )}

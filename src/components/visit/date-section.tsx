@@ -2,13 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { ErrorHint } from '@/components/ui/hint';
 import { Icon } from '@/components/ui/icon';
 import { Row, RowGroup } from '@/components/ui/row-group';
-import { useColors } from '@/hooks/use-colors';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useFreshFix } from '@/hooks/use-fresh-fix';
 import { useTravel } from '@/hooks/use-travel';
@@ -25,6 +23,7 @@ import {
 
 import { DateField } from './date-field';
 import { FormNotice } from './form-notice';
+import { SwitchIndicator } from './switch-indicator';
 
 interface DateSectionProps {
   place: CatalogPlace;
@@ -39,7 +38,6 @@ interface DateSectionProps {
 export function DateSection({ place, form: { base, values }, today, isSaving, onChange }: DateSectionProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const colors = useColors();
   const fix = useFreshFix();
   const visits = useTravel((travel) => travel.visitsByPlaceId.get(place.id)) ?? [];
   const fields = toVisitFields(values);
@@ -56,15 +54,10 @@ export function DateSection({ place, form: { base, values }, today, isSaving, on
             icon={MapPinCheck}
             title={t('visit.atPlaceNow')}
             description={t('visit.distanceAway', { distance: formatDistance(distanceKm) })}
-            accessory={
-              <Switch
-                aria-label={t('visit.atPlaceNow')}
-                value={fields.verifiedByLocation}
-                onValueChange={(isOn) => onChange({ verifiedDate: isOn ? today : null })}
-                trackColor={{ true: colors.visited, false: colors.muted }}
-                thumbColor="white"
-              />
-            }
+            role="switch"
+            aria-checked={fields.verifiedByLocation}
+            onPress={() => onChange({ verifiedDate: fields.verifiedByLocation ? null : today })}
+            accessory={<SwitchIndicator isOn={fields.verifiedByLocation} />}
           />
         )}
         {!canVerify && fields.verifiedByLocation && (

@@ -13,15 +13,14 @@ import { PlaceStamp } from './place-stamp';
 import { UnfinishedForms } from './unfinished-forms';
 import { VisitRow } from './visit-row';
 
-const COLLAPSED_ROW_COUNT = 2;
+const MAX_ROW_COUNT = 3;
 
-/** Lists `visits` latest first. */
+/** Lists `visits` in date order. A long list collapses to the first, which dates the stamp, and the latest. */
 function VisitList({ place, visits }: { place: CatalogPlace; visits: LocalVisit[] }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  // The button takes a row itself, so it never hides just one.
-  const isCollapsible = visits.length > COLLAPSED_ROW_COUNT + 1;
-  const shownVisits = visits.slice(isCollapsible && !isExpanded ? -COLLAPSED_ROW_COUNT : 0).reverse();
+  const isCollapsible = visits.length > MAX_ROW_COUNT;
+  const shownVisits = isCollapsible && !isExpanded ? [...visits.slice(0, 1), ...visits.slice(-1)] : visits;
 
   return (
     <RowGroup>

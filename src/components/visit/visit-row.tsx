@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { PendingLabel } from '@/components/place/place-status';
@@ -19,6 +20,10 @@ import { PhotoThumbnail } from './photo-thumbnail';
 export function VisitRow({ visit, stamp }: { visit: LocalVisit; stamp?: ReactNode }) {
   const { t } = useTranslation();
   const { formatVisitDate } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const photo = visit.photoKey !== null && <PhotoThumbnail photoKey={visit.photoKey} />;
+  // Between a stamp and a photo, a narrow screen leaves too little width for the text.
+  const isPhotoBelow = Boolean(stamp) && width / fontScale < 380;
 
   return (
     <Touchable
@@ -36,12 +41,9 @@ export function VisitRow({ visit, stamp }: { visit: LocalVisit; stamp?: ReactNod
           )}
           {visit.verifiedByLocation && <Label icon={MapPinCheck} color="visited" text={t('visit.verified')} />}
           {visit.isPending && <PendingLabel />}
+          {isPhotoBelow && photo}
         </YStack>
-        {visit.photoKey ? (
-          <PhotoThumbnail photoKey={visit.photoKey} />
-        ) : (
-          <Icon icon={ChevronRight} color="muted" size={18} />
-        )}
+        {photo && !isPhotoBelow ? photo : <Icon icon={ChevronRight} color="muted" size={18} />}
       </XStack>
     </Touchable>
   );
