@@ -58,7 +58,7 @@ test('deleting the account clears this device and ends the session on another', 
   await page.getByRole('button', { name: 'Delete my account' }).click();
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  await expect(page.getByText('Your passport is waiting')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Journeys' })).toBeVisible();
   const storedData = await page.evaluate(() => JSON.stringify(localStorage));
   expect(storedData).not.toContain(session.user.email);
   expect(storedData).not.toContain('visitDate');

@@ -8,6 +8,7 @@ import { setSignInIntent } from '@/store/use-sign-in-intent';
 
 import { buildUser } from './builders';
 import type { ApiHandlers } from './mock-api';
+import { pressButton } from './press-button';
 import { advanceTime } from './render-app';
 
 export const LINK_ROUTE = '/auth/callback?linkToken=link-token';
@@ -35,11 +36,6 @@ export function createSignInApi(overrides: ApiHandlers = {}) {
 
 export function readRequestBodies(handler: jest.Mock) {
   return Promise.all(handler.mock.calls.map(([request]) => request.clone().json()));
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
 }
 
 export async function submitAddress(address = 'traveller@example.com') {

@@ -7,8 +7,8 @@ import { startSession } from '@/store/use-session';
 
 import { buildUser, buildVisit } from '../../../test-support/builders';
 import { createProblemResponse } from '../../../test-support/mock-api';
+import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
-import { pressButton } from '../../../test-support/sign-in';
 
 const createEmptyResponse = () => new Response(null, { status: 204 });
 const createUnauthorizedResponse = () => createProblemResponse(401, 'unauthorized');
@@ -85,7 +85,7 @@ describe('export', () => {
 
     await pressButton(/^Export my data/);
 
-    expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   });
 
   test('aborts the download on sign-out', async () => {
@@ -113,7 +113,7 @@ describe('deletion', () => {
 
     await pressButton('Delete my account');
 
-    expect(screen.getByText('Your passport is waiting')).toBeVisible();
+    expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
     expect(readStoredTravel(user.id).operations).toEqual([]);
   });
 
@@ -132,7 +132,7 @@ describe('deletion', () => {
 
     await pressButton('Delete my account');
 
-    expect(screen.getByText(/^Vikha is unavailable/)).toBeVisible();
+    expect(await screen.findByText(/^Vikha is unavailable/)).toBeVisible();
     expect(readStoredTravel(user.id).visitById.size).toBe(1);
   });
 
@@ -151,7 +151,7 @@ describe('deletion', () => {
     expect(getPathname()).toBe('/settings/delete-account');
     await advanceTime(5000);
 
-    expect(getPathname()).toBe('/settings');
+    expect(getPathname()).toBe('/');
     expect(readStoredTravel(user.id).visitById.size).toBe(0);
   });
 });

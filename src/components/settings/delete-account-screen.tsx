@@ -67,7 +67,7 @@ function DeletionForm({ user }: { user: User }) {
     mutationKey: DELETE_ACCOUNT_MUTATION_KEY,
     mutationFn: () => deleteAccount(user.id, files),
     onSuccess: () => {
-      router.dismissTo('/settings');
+      router.dismissTo('/');
       showToast(t('settings.accountDeleted'));
     },
   });

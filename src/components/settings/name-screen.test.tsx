@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test-support/builders';
+import { pressButton } from '../../../test-support/press-button';
 import { renderApp } from '../../../test-support/render-app';
-import { pressButton } from '../../../test-support/sign-in';
 
 async function enterName(name: string, { isOnline = true } = {}) {
   const user = buildUser({ displayName: 'Walker' });
@@ -36,7 +36,7 @@ test('keeps the typed name when saving fails', async () => {
 
   await pressButton('Save name');
 
-  expect(screen.getByText(/^No connection/)).toBeVisible();
+  expect(await screen.findByText(/^No connection/)).toBeVisible();
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Castle walker');
 });
 

@@ -7,8 +7,9 @@ import { useAccount } from '@/store/use-account';
 import { palettes } from '@/tamagui.config';
 
 import { buildSubscriber, buildUser } from '../../../test-support/builders';
+import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
-import { pressButton, readRequestBodies } from '../../../test-support/sign-in';
+import { readRequestBodies } from '../../../test-support/sign-in';
 
 jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openBrowserAsync: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -40,7 +41,7 @@ test.each([
 
   await renderApp('/settings', { user: buildUser({ entitlement }) });
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
 test('counts the changes that wait to sync', async () => {
@@ -79,7 +80,7 @@ test('requests a location permission that was never requested', async () => {
 
   await pressButton(/^Location/);
 
-  expect(screen.getByText('Allowed')).toBeVisible();
+  expect(await screen.findByText('Allowed')).toBeVisible();
 });
 
 test('opens the system settings for a blocked location permission', async () => {

@@ -2,15 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test-support/builders';
 import { createProblemResponse } from '../../../test-support/mock-api';
+import { pressButton } from '../../../test-support/press-button';
 import { renderApp } from '../../../test-support/render-app';
-import {
-  createSignInApi,
-  LINK_ROUTE,
-  openLink,
-  prepareSignIn,
-  pressButton,
-  submitAddress,
-} from '../../../test-support/sign-in';
+import { createSignInApi, LINK_ROUTE, openLink, prepareSignIn, submitAddress } from '../../../test-support/sign-in';
 
 beforeEach(prepareSignIn);
 

@@ -3,8 +3,9 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { buildUser } from '../../../test-support/builders';
+import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
-import { createSignInApi, openLink, prepareSignIn, pressButton } from '../../../test-support/sign-in';
+import { createSignInApi, openLink, prepareSignIn } from '../../../test-support/sign-in';
 
 jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openAuthSessionAsync: jest.fn() }));
 
@@ -20,6 +21,7 @@ function buildRedirect(query: string) {
 async function openSignIn(overrides = {}) {
   const app = await renderApp('/settings', { api: createSignInApi(overrides) });
   await pressButton('Sign in');
+  await advanceTime(10);
   return app;
 }
 
@@ -47,7 +49,7 @@ test.each([
 
   await pressButton(BUTTON_NAME);
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
 test('redeems a redirect once when it also arrives as a deep link', async () => {

@@ -5,15 +5,9 @@ import { INTENT_LIFETIME_MS, useSignInIntent } from '@/store/use-sign-in-intent'
 
 import { buildUser } from '../../../test-support/builders';
 import { createProblemResponse } from '../../../test-support/mock-api';
+import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
-import {
-  createSignInApi,
-  LINK_ROUTE,
-  openLink,
-  prepareSignIn,
-  pressButton,
-  submitAddress,
-} from '../../../test-support/sign-in';
+import { createSignInApi, LINK_ROUTE, openLink, prepareSignIn, submitAddress } from '../../../test-support/sign-in';
 
 beforeEach(prepareSignIn);
 

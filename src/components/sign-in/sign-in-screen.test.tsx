@@ -3,14 +3,9 @@ import { createHash } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProblemResponse } from '../../../test-support/mock-api';
+import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
-import {
-  createSignInApi,
-  prepareSignIn,
-  pressButton,
-  readRequestBodies,
-  submitAddress,
-} from '../../../test-support/sign-in';
+import { createSignInApi, prepareSignIn, readRequestBodies, submitAddress } from '../../../test-support/sign-in';
 
 beforeEach(prepareSignIn);
 
@@ -56,7 +51,7 @@ test.each([
 
   await enterCode('AB2DEF4H');
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
 test.each([
@@ -68,7 +63,7 @@ test.each([
 
   await submitAddress('name@example');
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+  expect(await screen.findByText(expectedText)).toBeVisible();
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('name@example');
 });
 
@@ -81,7 +76,7 @@ test('resends after a delay with the same challenge, so that the first link stay
 
   const [firstBody, secondBody] = await readRequestBodies(api['POST /auth/request-link']);
   expect(secondBody).toEqual(firstBody);
-  expect(screen.getByText('A new e-mail is on its way.')).toBeVisible();
+  expect(await screen.findByText('A new e-mail is on its way.')).toBeVisible();
 });
 
 test('sends to a corrected address', async () => {
