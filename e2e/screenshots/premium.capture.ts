@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { runSql } from '../../scripts/database';
-import { changeStoreSetting, getSubscribeButton, runPanelAction } from '../support/premium';
+import { changeStoreSetting, getSubscribeButton, openDevPanel, runPanelAction } from '../support/premium';
 import { openSignedIn } from '../support/session';
 import { expect, test } from './capture';
 
@@ -89,6 +89,13 @@ test('subscription states', async ({ page, captureState }) => {
     await expect(page.getByText(status, { exact: true })).toBeVisible();
     await captureState(`subscription-${name}`);
   }
+});
+
+test('dev panel', async ({ page, captureState }) => {
+  await page.goto('/');
+  await runPanelAction(page, 'Subscriber');
+  await openDevPanel(page);
+  await captureState('dev-panel');
 });
 
 test('subscription granted by an operator', async ({ page, context, server, captureState }) => {

@@ -3,9 +3,8 @@ import { expect, type Page } from '@playwright/test';
 export const PREMIUM_COLLECTION_ROUTE = '/collections/byzantium';
 export const PREMIUM_PLACE_ID = 'hippodrome-of-constantinople';
 
-/** Dispatches the click, because screenshot runs hide the handle. */
 export async function openDevPanel(page: Page) {
-  await page.getByTestId('dev-panel-handle').dispatchEvent('click');
+  await page.getByTestId('dev-panel-handle').click();
   return page.getByRole('dialog').filter({ hasText: 'Developer tools' });
 }
 

@@ -1,4 +1,3 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { XStack } from 'tamagui';
@@ -8,7 +7,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { useColors } from '@/hooks/use-colors';
 import { useLanguage } from '@/hooks/use-formatters';
 import { usePurchaseActions } from '@/hooks/use-purchase-actions';
-import { API_URL } from '@/services/api/api';
+import { LEGAL_PAGES, openLegalPage } from '@/services/legal-pages';
 import { MIN_TOUCH_SIZE } from '@/tamagui.config';
 
 interface FooterLinkProps extends Pick<TouchableProps, 'onPress' | 'role' | 'disabled'> {
@@ -43,13 +42,8 @@ export function PaywallLinks() {
         disabled={activeRequest === 'purchase'}
         onPress={startRestore}
       />
-      {(['terms', 'privacy'] as const).map((page) => (
-        <FooterLink
-          key={page}
-          role="link"
-          label={t(`paywall.${page}`)}
-          onPress={() => openBrowserAsync(`${API_URL}/${page}?lang=${language}`)}
-        />
+      {LEGAL_PAGES.map((page) => (
+        <FooterLink key={page} role="link" label={t(`paywall.${page}`)} onPress={() => openLegalPage(page, language)} />
       ))}
     </XStack>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
@@ -32,7 +33,7 @@ export function PaywallOffer() {
 
   return (
     <>
-      <YStack px="$textMargin" pt={18} gap={14}>
+      <YStack px="$cardMargin" pt={18} gap={14}>
         <PremiumBenefits />
         {plan ? (
           <PlanPicker plans={plans} selectedPlanId={plan.id} isDisabled={isBusy} onSelect={setSelectedPlanId} />
@@ -55,7 +56,7 @@ export function PaywallOffer() {
           <PaywallLinks />
         </YStack>
       </YStack>
-      <PremiumCollections />
+      <PremiumCollections navigate={router.replace} />
     </>
   );
 }

@@ -1,14 +1,15 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, YStack } from 'tamagui';
 
-import { BackButton } from '@/components/ui/navigation-bar';
+import { useCollapsingBar } from '@/components/ui/collapsing-bar';
+import { NavigationBar } from '@/components/ui/navigation-bar';
 import { usePurchaseIntent } from '@/hooks/use-purchase-intent';
 import type { Entitlement } from '@/lib/types';
 import { usePremium } from '@/store/use-premium';
 import { useSession } from '@/store/use-session';
-import { FLOATING_SHADOW } from '@/tamagui.config';
 
 import { PaywallOffer } from './paywall-offer';
 import { AlreadySubscribed, PurchaseSuccess } from './premium-confirmation';
@@ -29,24 +30,30 @@ function PaywallContent({ entitlement }: { entitlement: Entitlement | undefined 
 }
 
 export function PaywallScreen() {
+  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const coverHeight = Math.min(MAX_COVER_HEIGHT, Math.max(MIN_COVER_HEIGHT, height - OFFER_HEIGHT));
+  const { isCollapsed, handleScroll } = useCollapsingBar(coverHeight);
   const user = useSession((state) => state.user);
   usePurchaseIntent();
 
+  // iOS presents a modal as a rounded sheet below the status bar; Android needs that shape drawn.
+  const sheetShape =
+    Platform.OS !== 'ios' && ({ mt: top, borderTopLeftRadius: '$sheet', borderTopRightRadius: '$sheet' } as const);
+
   return (
-    // iOS presents a modal as a sheet that is already clear of the status bar.
-    <YStack flex={1} bg="$background" pt={Platform.OS === 'ios' ? 0 : top}>
-      <View
-        flex={1}
-        overflow="hidden"
-        {...(Platform.OS !== 'ios' && { borderTopLeftRadius: '$sheet', borderTopRightRadius: '$sheet' })}
-      >
-        <View position="absolute" t={12} l={12} z={1} rounded="$pill" boxShadow={FLOATING_SHADOW}>
-          <BackButton isModal />
+    <YStack flex={1} bg="$background">
+      <View flex={1} overflow="hidden" {...sheetShape}>
+        <View position="absolute" t={0} l={0} r={0} z={1} pt={4} bg={isCollapsed ? '$background' : 'transparent'}>
+          <NavigationBar isModal title={isCollapsed ? t('paywall.productName') : undefined} />
         </View>
-        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + 16 }}>
-          <PremiumCovers height={Math.min(MAX_COVER_HEIGHT, Math.max(MIN_COVER_HEIGHT, height - OFFER_HEIGHT))} />
+        <ScrollView
+          onScroll={handleScroll}
+          scrollEventThrottle={16}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + 16 }}
+        >
+          <PremiumCovers height={coverHeight} />
           {/* The key keeps signing in to an account that has Premium from looking like a purchase. */}
           <PaywallContent key={user?.id} entitlement={user?.entitlement} />
         </ScrollView>

@@ -22,7 +22,7 @@ export function PremiumBenefits() {
   const countries = t('paywall.inCountries', { count: countryCount });
 
   return (
-    <YStack gap={6}>
+    <YStack gap={6} px={4}>
       <Text variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.5}>
         {collections.length > 0 ? t('paywall.headline', { count: collections.length }) : t('paywall.productName')}
       </Text>

@@ -5,7 +5,7 @@ import { CollectionCover } from '@/components/content/collection-cover';
 import { useCatalog } from '@/hooks/use-catalog';
 import { computePremiumOffer } from '@/lib/premium-offer';
 
-const COVER_COUNT = 3;
+export const COVER_COUNT = 3;
 
 /** A strip of Premium covers, or one generic scene until the catalog has loaded. */
 export function PremiumCovers({ height }: { height: number }) {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'tamagui';
 
@@ -31,7 +32,7 @@ export function SubscriptionScreen() {
             <PurchaseNotice />
             <SubscriptionRows productId={entitlement.productId} />
             <View mx={-12}>
-              <PremiumCollections />
+              <PremiumCollections navigate={router.push} />
             </View>
           </>
         ) : (

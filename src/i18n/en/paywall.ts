@@ -21,7 +21,7 @@ export const paywall = {
   plansUnavailableMessage: 'The free journeys and your passport work as usual.',
 
   subscribe: 'Subscribe',
-  guestHint: 'You’ll sign in first, so Premium works on all your devices.',
+  guestHint: 'You’ll be asked to sign in first.',
   renewalTerms: 'Renews automatically. Cancel any time and keep access until the paid period ends.',
   restore: 'Restore',
   terms: 'Terms',

@@ -15,7 +15,7 @@ export const paywall: UkrainianMessages<typeof english> = {
   inCountries_few: 'у {{count}} країнах',
   inCountries_many: 'у {{count}} країнах',
   inCountries_other: 'у {{count}} країнах',
-  newJourneysBenefit: 'Усі нові подорожі, поки діє підписка',
+  newJourneysBenefit: 'Нові подорожі, поки діє підписка',
   stampsBenefit: 'Штампи лишаються й без підписки',
 
   plans: 'Плани',
@@ -30,7 +30,7 @@ export const paywall: UkrainianMessages<typeof english> = {
   plansUnavailableMessage: 'Безплатні подорожі та ваш паспорт працюють як завжди.',
 
   subscribe: 'Підписатися',
-  guestHint: 'Спершу ви ввійдете, щоб Premium діяв на всіх ваших пристроях.',
+  guestHint: 'Спершу треба буде ввійти.',
   renewalTerms: 'Поновлюється автоматично. Скасувати можна будь-коли: доступ діятиме до кінця оплаченого періоду.',
   restore: 'Відновити',
   terms: 'Умови',
