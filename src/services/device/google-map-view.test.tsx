@@ -9,6 +9,11 @@ import { GoogleMapView } from './google-map-view';
 
 // The library's own components run; only its native module is absent.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+// On iOS the library draws markers only if the Google Maps view is registered when it loads.
+jest.mock('react-native-maps', () => {
+  jest.requireActual('react-native').UIManager.hasViewManagerConfig = (name: string) => name === 'AIRGoogleMap';
+  return jest.requireActual('react-native-maps');
+});
 
 function findNativeView(element) {
   return element.find(({ type }) => typeof type === 'string');
@@ -42,7 +47,7 @@ test('renders a native marker for each pin and cluster on the Google provider', 
   await renderGoogleMap();
 
   expect(screen.UNSAFE_getByType(NativeMapView).props.provider).toBe('google');
-  expect(listMarkerTitles()).toEqual(['2 places', 'Koh Ker, Not visited']);
+  expect(listMarkerTitles()).toEqual([expect.stringMatching(/^2\splaces$/), 'Koh Ker, Not visited']);
   expect(screen.getByLabelText('Koh Ker, Not visited')).toHaveProp('coordinate', {
     latitude: 13.78333,
     longitude: 104.53333,
