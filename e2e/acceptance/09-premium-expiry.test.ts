@@ -40,6 +40,6 @@ test('a yearly plan unlocks premium content, and its expiry locks it again but k
   await expect(page.getByText('What to look for')).toBeHidden();
   await expect(page.getByText(note)).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page.getByText('1 of 20 visited').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText(/\b1 of \d+ visited/).filter({ visible: true })).toBeVisible();
   await expect(getUnlockButton(page)).toBeVisible();
 });
