@@ -5,7 +5,7 @@
 <h2>What we store</h2>
 <ul>
   <li>Your e-mail address, your language and the display name that you choose.</li>
-  <li>If you sign in with Google, the identifier of your Google account. Its name becomes your display name.</li>
+  <li>If you sign in with Google, the identifier of your Google account.</li>
   <li>Your saved places, and your visits with their dates, notes and photos.</li>
   <li>Your subscription’s plan, status and expiry date. We never see your payment details.</li>
   <li>Your sign-in sessions, and your public link if you create one.</li>
