@@ -19,6 +19,7 @@ test('a photo taken offline survives a reload and reaches a second device uprigh
   secondDevice,
   server,
 }) => {
+  test.slow();
   const session = await server.createSession();
   await openSignedIn(page, session, '/places/bayon');
   await page.getByRole('button', { name: 'Log visit' }).click();

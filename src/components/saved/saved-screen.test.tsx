@@ -7,6 +7,8 @@ import { renderApp } from '../../../test-support/render-app';
 import { pressControl } from '../../../test-support/visit-form';
 
 jest.mock('@/services/location', () => ({ locateDevice: async () => ({ status: 'noFix' }) }));
+// Jest loads the library's CommonJS build, whose gesture callbacks are not worklets. The swipe is tested end to end.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => jest.fn(({ children }) => children));
 
 function renderSavedBayon() {
   return renderApp('/saved', { user: buildUser(), savedPlaceIds: ['bayon'] });

@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal, YStack } from 'tamagui';
 
 import { Seal } from '@/components/artwork/seal';
+import { NAVIGATION_BAR_HEIGHT } from '@/components/ui/navigation-bar';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { CatalogContext, useCatalog } from '@/hooks/use-catalog';
@@ -20,13 +21,14 @@ import { PlaceStamp } from './place-stamp';
 import { StampPress } from './stamp-press';
 
 const STEP_DURATION_MS = 2600;
+const CARD_WIDTH = 256;
 
 function CelebrationCard({ title, subtitle, children }: { title: string; subtitle: string; children: ReactNode }) {
   useAnnouncement(`${title}: ${subtitle}`);
   return (
     <YStack
       role="status"
-      width={256}
+      width={CARD_WIDTH}
       items="center"
       gap={4}
       p={16}
@@ -69,6 +71,8 @@ function CelebrationSequence({ place, visits, completions }: CelebrationProps & 
   const { formatText } = useFormatters();
   const catalog = useCatalog();
   const { top } = useSafeAreaInsets();
+  const fitsBesideBackButton = useWindowDimensions().width >= CARD_WIDTH + 2 * NAVIGATION_BAR_HEIGHT;
+  const paddingTop = top + (fitsBesideBackButton ? 8 : NAVIGATION_BAR_HEIGHT);
   // Step 0 is the stamp; each later step is the seal of one completion.
   const [stepIndex, setStepIndex] = useState(0);
   const completion = completions[stepIndex - 1];
@@ -85,7 +89,7 @@ function CelebrationSequence({ place, visits, completions }: CelebrationProps & 
       <Animated.View
         entering={FadeIn}
         exiting={FadeOut}
-        style={[StyleSheet.absoluteFill, { alignItems: 'center', paddingTop: top + 8, pointerEvents: 'none' }]}
+        style={[StyleSheet.absoluteFill, { alignItems: 'center', paddingTop, pointerEvents: 'none' }]}
       >
         {completion ? (
           <SealCard key={completion.id} completion={completion} />
