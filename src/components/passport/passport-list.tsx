@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Card } from '@/components/ui/card';
 import { ScreenList } from '@/components/ui/screen-list';
 import { Segments } from '@/components/ui/segments';
+import { Text } from '@/components/ui/text';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useProgress } from '@/hooks/use-progress';
 import { useTravel } from '@/hooks/use-travel';
@@ -73,13 +74,15 @@ export function PassportList() {
   );
 
   const noMatchState = (
-    <EmptyState
-      scene={{ kind: 'ruins', backdrop: 'desert', hue: 30 }}
-      title={t('passport.noMatchTitle')}
-      message={t('passport.noMatchMessage')}
-    >
+    <Card mx="$cardMargin" mt={6} p={16} gap={4}>
+      <Text variant="rowTitle" role="heading" aria-level={2} text="center">
+        {t('passport.noMatchTitle')}
+      </Text>
+      <Text color="$muted" text="center" pb={10}>
+        {t('passport.noMatchMessage')}
+      </Text>
       <Button variant="secondary" label={t('passport.clearFilters')} onPress={() => setFilter(EMPTY_JOURNAL_FILTER)} />
-    </EmptyState>
+    </Card>
   );
 
   return (

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildVisit } from '../../../test-support/builders';
 import { sortLatestFirst } from './visit-order';
