@@ -76,12 +76,19 @@ export class TravelActions {
   }
 
   private enqueueOperations(added: Operation[], replaced: Operation[] = []): void {
-    this.store.updateOutbox((outbox) => ({
-      ...outbox,
-      operations: [...outbox.operations.filter((operation) => !replaced.includes(operation)), ...added],
-    }));
+    this.store.updateOutbox((outbox) => {
+      const kept = outbox.operations.filter((operation) => !replaced.includes(operation));
+      return { ...outbox, operations: [...kept.map((operation) => refreshQueuedPhoto(operation, added)), ...added] };
+    });
     this.onEnqueue();
   }
+}
+
+/** An edit overtakes a queued photo, whose copy of the visit is all that the device has after a sign-out. */
+function refreshQueuedPhoto(operation: Operation, added: Operation[]): Operation {
+  if (operation.kind !== 'setPhoto') return operation;
+  const [edit] = listVisitOperations(added, operation.visit.id);
+  return edit ? { ...operation, visit: { ...operation.visit, ...pickVisitFields(edit.visit) } } : operation;
 }
 
 /** Normalizes `input` as the server does, or the next queued edit would take the server's copy for a conflict. */
