@@ -27,3 +27,28 @@ test('a downloaded collection shows the text and photo of an unopened place with
   await expect(page.getByRole('heading', { name: 'What to look for' })).toBeVisible();
   await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 900);
 });
+
+test('collapsing a chapter from its sticky header shows the next chapter from its start', async ({ page }) => {
+  await page.goto('/collections/khmer-empire');
+  await page.getByRole('button', { name: 'More' }).hover();
+  await page.mouse.wheel(0, 950);
+  const firstChapterHeaders = page.getByRole('button', { name: /^Chapter I,/ });
+  await expect(page.getByRole('link', { name: /Phnom Da/ })).not.toBeInViewport();
+
+  await firstChapterHeaders.last().click();
+
+  await expect(firstChapterHeaders.last()).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Chapter II,/ })).toBeInViewport();
+});
+
+test('the text links of a collection and a place have 44 dp targets', async ({ page }) => {
+  for (const [path, link] of [
+    ['/collections/khmer-empire', page.getByRole('button', { name: 'More' })],
+    ['/places/ta-prohm', page.getByRole('link', { name: /^Photo:/ })],
+    ['/places/ta-prohm', page.getByRole('link', { name: /^The Khmer Empire/ })],
+  ] as const) {
+    await page.goto(path);
+    await link.click({ trial: true, position: { x: 20, y: 43 } });
+    expect((await link.boundingBox())?.height).toBeGreaterThanOrEqual(44);
+  }
+});

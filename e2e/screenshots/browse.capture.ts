@@ -1,3 +1,4 @@
+import { PUBLIC_API_URL } from '../support/addresses';
 import { openSignedIn } from '../support/session';
 import { expect, test } from './capture';
 
@@ -58,6 +59,21 @@ test('collection', async ({ page, server, captureState }) => {
   await captureState('downloads-empty');
 });
 
+test('download that cannot finish', async ({ page, context, captureState }) => {
+  await page.route(`${PUBLIC_API_URL}/collections/*`, (route) =>
+    route.fulfill({ status: 500, contentType: 'application/problem+json', json: { code: 'internal' } }),
+  );
+  await page.goto('/collections/khmer-empire');
+  await page.getByRole('button', { name: 'Download journey' }).click();
+  await expect(page.getByRole('heading', { name: 'Download interrupted' })).toBeVisible();
+  await captureState('download-interrupted');
+
+  await page.unroute(`${PUBLIC_API_URL}/collections/*`);
+  await context.setOffline(true);
+  await expect(page.getByRole('heading', { name: 'Waiting for signal' })).toBeVisible();
+  await captureState('download-waiting');
+});
+
 test('locked content', async ({ page, captureState }) => {
   await page.goto('/collections/byzantium');
   await expect(page.getByRole('button', { name: 'More' })).toBeVisible();
@@ -89,7 +105,7 @@ test('place', async ({ page, captureState }) => {
 });
 
 test('place that is not cached', async ({ page, captureState }) => {
-  await page.route('**:8080/collections/*', (route) => route.abort());
+  await page.route(`${PUBLIC_API_URL}/collections/*`, (route) => route.abort());
   await page.goto('/places/khotyn-fortress');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureState('place-unreachable');

@@ -5,5 +5,6 @@ export function useDownloadStatus(download: Download | undefined) {
   const isOffline = useIsOffline();
   if (!download) return 'notStarted';
   if (isDownloadComplete(download)) return 'complete';
-  return isOffline ? 'waiting' : 'inProgress';
+  if (isOffline) return 'waiting';
+  return download.isInterrupted ? 'interrupted' : 'inProgress';
 }

@@ -4,11 +4,11 @@ import { formatters } from './formatters';
 import { resolveLanguage } from './i18n';
 
 test.each([
-  ['en', 0.123, '120 m'],
-  ['en', 0.998, '1 km'],
-  ['en', 1.94, '1.9 km'],
-  ['en', 1234.5, '1,235 km'],
-  ['uk', 3.26, '3,3 км'],
+  ['en', 0.123, '120\u00a0m'],
+  ['en', 0.998, '1\u00a0km'],
+  ['en', 1.94, '1.9\u00a0km'],
+  ['en', 1234.5, '1,235\u00a0km'],
+  ['uk', 3.26, '3,3\u00a0км'],
 ])('formats in %s a distance of %d km as %s', (language, distanceKm, expected) => {
   expect(formatters[language].formatDistance(distanceKm)).toBe(expected);
 });

@@ -26,7 +26,7 @@ export interface SearchEntry<Item> {
 
 type Terms = (string | null | undefined)[];
 
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')

@@ -21,7 +21,7 @@ export interface MapMarker extends Coordinates {
 }
 
 /** The heights, in dp, that other views cover. The camera's center and the map's logo stay between them. */
-export interface MapPadding {
+interface MapPadding {
   top: number;
   bottom: number;
 }

@@ -7,6 +7,8 @@ export interface Download {
   collectionId: string;
   totalBytes: number;
   downloadedBytes: number;
+  /** Set from a failed attempt until the next file arrives. */
+  isInterrupted?: boolean;
 }
 
 /** The collections that the user asked to keep on the device. */
@@ -38,9 +40,11 @@ export function addDownload(collectionId: string): void {
   }));
 }
 
-export function updateDownload(update: Download): void {
+export function updateDownload(collectionId: string, change: Partial<Download>): void {
   useDownloads.setState(({ downloads }) => ({
-    downloads: downloads.map((download) => (download.collectionId === update.collectionId ? update : download)),
+    downloads: downloads.map((download) =>
+      download.collectionId === collectionId ? { ...download, ...change } : download,
+    ),
   }));
 }
 

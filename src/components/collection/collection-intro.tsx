@@ -11,9 +11,13 @@ export function CollectionIntro({ intro }: { intro: LocalizedText }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <YStack gap={2}>
+    <YStack mb={-10}>
       <ContentText variant="reading" numberOfLines={isExpanded ? undefined : 3} value={intro} />
-      <Touchable aria-expanded={isExpanded} hitSlop={12} onPress={() => setIsExpanded(!isExpanded)}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={{ paddingVertical: 12, marginTop: -10 }}
+      >
         <Text variant="bodyStrong" color="$accent">
           {t(isExpanded ? 'collection.less' : 'collection.more')}
         </Text>

@@ -44,3 +44,9 @@ test('re-renders only the tapped heart', async () => {
   expect(PlaceRow).not.toHaveBeenCalled();
   expect(IconButton.mock.calls.map(([{ label }]) => label)).toEqual(['Remove Bayon from saved']);
 });
+
+test('names the lock of a visited premium place in its link', async () => {
+  await renderApp('/collections/byzantium', { user: buildUser(), visits: [buildVisit('hagia-sophia')] });
+
+  expect(screen.getByRole('link', { name: /Hagia Sophia/ })).toHaveTextContent(/Visited.*Premium/);
+});

@@ -1,5 +1,6 @@
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View, YStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
@@ -29,24 +30,29 @@ export function CollectionScreen({ collection }: { collection: CatalogCollection
   const { data: detail } = useQuery(createCollectionQuery(collection.id));
   const { isCollapsed, barHeight, imageHeight, handleScroll } = useCollapsingBar(IMAGE_HEIGHT);
   const [collapsedChapterIds, setCollapsedChapterIds] = useState<string[]>([]);
+  const listRef = useRef<FlashListRef<OutlineItem>>(null);
 
   const progress = computeCollectionProgress(collection, visitsByPlaceId);
   const outline = buildCollectionOutline(catalog, progress, collapsedChapterIds);
 
-  function toggleChapter(chapterId: string) {
+  function toggleChapter(chapterId: string, { index, target }: ListRenderItemInfo<OutlineItem>) {
+    // The rows above a sticky header collapse too, which would leave the list inside a later chapter.
+    if (target === 'StickyHeader')
+      void listRef.current?.scrollToIndex({ index, viewOffset: -barHeight, animated: false });
     setCollapsedChapterIds((ids) =>
       ids.includes(chapterId) ? ids.filter((id) => id !== chapterId) : [...ids, chapterId],
     );
   }
 
-  function renderItem({ item }: { item: OutlineItem }) {
+  function renderItem(itemInfo: ListRenderItemInfo<OutlineItem>) {
+    const { item } = itemInfo;
     if (item.type === 'chapter') {
       return (
         <ChapterHeader
           progress={item.progress}
           chapterIndex={item.chapterIndex}
           isExpanded={item.isExpanded}
-          onToggle={() => toggleChapter(item.progress.chapter.id)}
+          onToggle={() => toggleChapter(item.progress.chapter.id, itemInfo)}
         />
       );
     }
@@ -73,6 +79,7 @@ export function CollectionScreen({ collection }: { collection: CatalogCollection
         action={!isLocked && <DownloadButton collectionId={collection.id} />}
       />
       <ScreenList
+        ref={listRef}
         data={outline}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}

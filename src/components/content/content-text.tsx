@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Text as InlineText } from 'tamagui';
 
 import { Text, type TextProps } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-formatters';
 import { resolveText } from '@/lib/localized-text';
+import { hyphenateTitle } from '@/lib/title-hyphenation';
 import type { Language, LocalizedText } from '@/lib/types';
 
 const NO_BREAK_SPACE = '\u00a0';
+const TITLE_VARIANTS: TextProps['variant'][] = ['title', 'cardTitle', 'rowTitle'];
 
 function LanguageTag({ language }: { language: Language }) {
   const { t } = useTranslation();
@@ -23,11 +26,18 @@ function LanguageTag({ language }: { language: Language }) {
 
 /** Catalog text in the user's language, or in the other one after a small "EN" or "UK" tag. */
 export function ContentText({ value, ...textProps }: { value: LocalizedText } & Omit<TextProps, 'children'>) {
-  const { text, fallbackLanguage } = resolveText(value, useLanguage());
+  const language = useLanguage();
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, textProps.maxFontSizeMultiplier ?? Infinity);
+  const { text, fallbackLanguage } = resolveText(value, language);
+  const isTitle = TITLE_VARIANTS.includes(textProps.variant);
+  const displayText = isTitle ? hyphenateTitle(text, fallbackLanguage ?? language, { width, fontScale }) : text;
+
   return (
-    <Text {...textProps}>
+    // Android ignores soft hyphens while the frequency is 'none'.
+    <Text android_hyphenationFrequency={displayText === text ? 'none' : 'normal'} {...textProps}>
       {fallbackLanguage && <LanguageTag language={fallbackLanguage} />}
-      {text}
+      {displayText}
     </Text>
   );
 }

@@ -10,14 +10,15 @@ export function ImageCredit({ image, color = '$muted' }: { image: ContentImage |
   const { t } = useTranslation();
   const sourceUrl = image?.sourceUrl;
   const credit = (
-    <Text variant="caption" color={color} px="$textMargin" py={8}>
+    <Text variant="caption" color={color} px="$textMargin" py={8} maxFontSizeMultiplier={1.5}>
       {image ? t('place.photoCredit', { author: image.creditText, license: image.license }) : t('place.illustrationCredit')}
     </Text>
   );
   if (!sourceUrl) return credit;
 
   return (
-    <Touchable role="link" hitSlop={{ top: 13 }} onPress={() => openBrowserAsync(sourceUrl)}>
+    // The target reaches 44 dp by overlapping the image above.
+    <Touchable role="link" onPress={() => openBrowserAsync(sourceUrl)} style={{ paddingTop: 13, marginTop: -13 }}>
       {credit}
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDownloadStatus } from '@/hooks/use-download-status';
 import { useFormatters } from '@/hooks/use-formatters';
 import { getDownloadedFraction, type Download } from '@/store/use-downloads';
@@ -19,16 +20,20 @@ export function DownloadPanel({ download, onRemove, onClose }: DownloadPanelProp
   const { formatByteSize } = useFormatters();
   const status = useDownloadStatus(download);
   const isComplete = status === 'complete';
+  const isStalled = status === 'waiting' || status === 'interrupted';
   const total = formatByteSize(download.totalBytes);
   const downloaded = formatByteSize(download.downloadedBytes);
+  useAnnouncement(t(`downloads.${status}`));
 
   return (
     <YStack px="$textMargin" pt={32} pb={16} gap={16}>
       <YStack gap={4}>
-        <Text variant="cardTitle" role="heading" aria-level={2}>
+        <Text variant="cardTitle" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
           {t(`downloads.${status}`)}
         </Text>
-        <Text color="$muted">{t(status === 'waiting' ? 'downloads.waitingMessage' : 'downloads.message')}</Text>
+        <Text color="$muted" maxFontSizeMultiplier={1.5}>
+          {t(isStalled ? `downloads.${status}Message` : 'downloads.message')}
+        </Text>
       </YStack>
       {download.totalBytes > 0 && (
         <YStack gap={6}>

@@ -1,21 +1,15 @@
-import { router } from 'expo-router';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
-import { CollectionCover } from '@/components/content/collection-cover';
-import { ContentText } from '@/components/content/content-text';
+import { CollectionRow } from '@/components/collection/collection-row';
 import { BrowseButton } from '@/components/navigation/browse-button';
-import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Hint } from '@/components/ui/hint';
 import { IconButton } from '@/components/ui/icon-button';
 import { NavigationBar } from '@/components/ui/navigation-bar';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useDownloadStatus } from '@/hooks/use-download-status';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -40,29 +34,20 @@ function DownloadRow({ download, collection }: { download: Download; collection:
     : joinMeta(t(`downloads.${status}`), formatByteSize(download.downloadedBytes));
 
   return (
-    <Card flexDirection="row" items="center">
-      <Touchable
-        role="link"
-        onPress={() => router.push(`/collections/${collection.id}`)}
-        style={{ flex: 1, flexDirection: 'row' }}
-      >
-        <View width={92} minH={76}>
-          <CollectionCover collection={collection} isThumbnail />
-        </View>
-        <YStack flex={1} justify="center" gap={3} pl={12} py={10}>
-          <ContentText variant="rowTitle" value={collection.title} />
-          <Text variant="meta">{meta}</Text>
-          {status !== 'complete' && <ProgressBar fraction={getDownloadedFraction(download)} />}
-        </YStack>
-      </Touchable>
-      <IconButton
-        icon={Trash}
-        variant="plain"
-        color="muted"
-        label={t('downloads.removeNamed', { title: formatText(collection.title) })}
-        onPress={() => removeDownload(collection.id)}
-      />
-    </Card>
+    <CollectionRow
+      collection={collection}
+      meta={meta}
+      status={status !== 'complete' && <ProgressBar fraction={getDownloadedFraction(download)} />}
+      action={
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          color="muted"
+          label={t('downloads.removeNamed', { title: formatText(collection.title) })}
+          onPress={() => removeDownload(collection.id)}
+        />
+      }
+    />
   );
 }
 

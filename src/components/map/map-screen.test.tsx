@@ -101,6 +101,12 @@ test('offers the system settings when the permission is blocked', async () => {
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
 
+test('limits the back swipe of a pushed map to the screen edge', async () => {
+  await renderWithMap('/collections/khmer/map');
+
+  expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+});
+
 test('shows the not-found screen for an unknown collection', async () => {
   await renderWithMap('/collections/atlantis/map');
 

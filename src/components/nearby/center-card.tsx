@@ -29,9 +29,14 @@ export function CenterCard({ center, onPress }: { center: SearchCenter | null; o
       <Card flexDirection="row" minH={60} items="center" gap={12} px={14} py={10}>
         <Icon icon={CENTER_ICONS[center?.kind ?? 'device']} color="accent" />
         <YStack flex={1}>
-          <Text variant="bodyStrong">{getTitle()}</Text>
+          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {getTitle()}
+          </Text>
           {center?.kind === 'point' && (
-            <Text variant="meta">{`${center.lat.toFixed(3)}, ${center.lng.toFixed(3)}`}</Text>
+            <Text
+              variant="meta"
+              maxFontSizeMultiplier={1.5}
+            >{`${center.lat.toFixed(3)}, ${center.lng.toFixed(3)}`}</Text>
           )}
         </YStack>
         <Text variant="metaStrong" color="$accent" maxFontSizeMultiplier={1.5}>

@@ -127,3 +127,9 @@ test('searches around a catalog place while offline', async () => {
   expect(screen.getByText('Around Bayon')).toBeVisible();
   expect(listPlaceTitles()).toEqual(['Angkor Wat']);
 });
+
+test('names the lock of a premium place in its link', async () => {
+  await renderNearby({ position: KYIV });
+
+  expect(screen.getByRole('link', { name: /Hagia Sophia/ })).toHaveTextContent(/Premium/);
+});

@@ -1,23 +1,35 @@
+import { XStack } from 'tamagui';
+
 import { Text } from '@/components/ui/text';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { PlaceDistance } from '@/lib/distance';
 import type { CatalogPlace } from '@/lib/types';
+import { useIsLocked } from '@/store/use-premium';
 
 import { PlaceRow } from './place-row';
+import { LockedLabel } from './place-status';
 
 /** A place's row with its collection and how far away it is. */
 export function DistanceRow({ place, distanceKm }: PlaceDistance<CatalogPlace>) {
   const { formatText, formatDistance } = useFormatters();
   const collection = useCatalog().collectionById.get(place.collectionId);
+  const isLocked = useIsLocked(place);
   return (
     <PlaceRow
       place={place}
       meta={collection && formatText(collection.title)}
       status={
-        <Text variant="metaStrong" color="$accent">
-          {formatDistance(distanceKm)}
-        </Text>
+        <XStack flexWrap="wrap" items="center" columnGap={10}>
+          <Text variant="metaStrong" color="$accent">
+            {formatDistance(distanceKm)}
+          </Text>
+          {isLocked && (
+            <XStack>
+              <LockedLabel />
+            </XStack>
+          )}
+        </XStack>
       }
     />
   );

@@ -68,7 +68,7 @@ export function ImageViewer({ images, title, onClose }: ImageViewerProps) {
             />
           )}
         </XStack>
-        <View position="absolute" b={0} l={0} r={0} pt={6} pb={bottom + 8} bg="rgba(0, 0, 0, 0.7)">
+        <View position="absolute" b={0} l={0} r={0} pt={13} pb={bottom + 13} bg="rgba(0, 0, 0, 0.7)">
           <ImageCredit image={images[index] ?? null} color="white" />
         </View>
       </GestureHandlerRootView>

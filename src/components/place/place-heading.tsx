@@ -27,10 +27,11 @@ export function PlaceHeading({ place, story }: { place: CatalogPlace; story: Sto
     <YStack gap={10} px={4} pt={4}>
       <YStack gap={2}>
         {story && (
+          // The target reaches 44 dp by overlapping the title below.
           <Touchable
             role="link"
-            hitSlop={{ top: 4, bottom: 22 }}
             onPress={() => router.dismissTo(`/collections/${story.collection.id}`)}
+            style={{ paddingBottom: 26, marginBottom: -26, zIndex: 1 }}
           >
             <Text variant="metaStrong" color="$accent">
               {joinMeta(

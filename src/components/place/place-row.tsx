@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
+import { View } from 'tamagui';
 
-import { ContentText } from '@/components/content/content-text';
+import { PictureRow } from '@/components/content/picture-row';
 import { PlacePicture } from '@/components/content/place-picture';
-import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/use-formatters';
 import { joinMeta } from '@/lib/localized-text';
 import type { CatalogPlace } from '@/lib/types';
@@ -53,29 +50,19 @@ function PositionBadge({ position }: { position: number }) {
 
 export function PlaceRow({ place, collectionId, position, meta, status, action }: PlaceRowProps) {
   const { formatText, formatCountry } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const pictureWidth = width / fontScale < 360 ? 88 : 116;
-
   return (
-    <Card flexDirection="row" items="center">
-      <Touchable
-        role="link"
-        onPress={() => openPlace(place.id, collectionId)}
-        style={{ flex: 1, flexDirection: 'row' }}
-      >
-        <View width={pictureWidth} minH={92}>
+    <PictureRow
+      picture={
+        <>
           <PlacePicture place={place} />
           {position !== undefined && <PositionBadge position={position} />}
-        </View>
-        <YStack flex={1} justify="center" gap={5} pl={12} py={10}>
-          <YStack gap={1}>
-            <ContentText variant="rowTitle" value={place.title} />
-            <Text variant="meta">{meta ?? joinMeta(formatText(place.date), formatCountry(place.country))}</Text>
-          </YStack>
-          {status ?? <PlaceStatus place={place} />}
-        </YStack>
-      </Touchable>
-      {action ?? <SaveButton place={place} />}
-    </Card>
+        </>
+      }
+      title={place.title}
+      meta={meta ?? joinMeta(formatText(place.date), formatCountry(place.country))}
+      status={status ?? <PlaceStatus place={place} />}
+      action={action ?? <SaveButton place={place} />}
+      onPress={() => openPlace(place.id, collectionId)}
+    />
   );
 }

@@ -16,24 +16,31 @@ export function PendingLabel() {
   return <Label icon={CloudUpload} color="muted" text={t('place.waitingToSync')} />;
 }
 
-/** The last line of a place's row: its latest visit, else its lock, else its evidence labels. */
+/** States in text, for screen readers too, what the lock on a place's picture shows. */
+export function LockedLabel() {
+  const { t } = useTranslation();
+  return <Label icon={Lock} color="muted" text={t('common.premium')} />;
+}
+
+/** The last lines of a place's row: its latest visit and its lock, or with neither its evidence labels. */
 export function PlaceStatus({ place }: { place: CatalogPlace }) {
   const { t } = useTranslation();
   const { formatVisitDate } = useFormatters();
   const isLocked = useIsLocked(place);
   const lastVisit = useTravel((travel) => travel.visitsByPlaceId.get(place.id)?.at(-1));
 
-  if (lastVisit) {
-    return (
-      <>
+  if (!lastVisit && !isLocked) return <EvidenceLabels place={place} />;
+  return (
+    <>
+      {lastVisit && (
         <Label
           icon={CircleCheck}
           color="visited"
           text={t('place.visitedOn', { date: formatVisitDate(lastVisit, 'short') })}
         />
-        {lastVisit.isPending && <PendingLabel />}
-      </>
-    );
-  }
-  return isLocked ? <Label icon={Lock} color="muted" text={t('common.premium')} /> : <EvidenceLabels place={place} />;
+      )}
+      {lastVisit?.isPending && <PendingLabel />}
+      {isLocked && <LockedLabel />}
+    </>
+  );
 }

@@ -29,10 +29,10 @@ function OfflineBanner() {
     <XStack {...BANNER_STYLE} role="status" bg={isDark ? '$surfaceVariant' : '$text'}>
       <Icon icon={CloudOff} color={color} size={16} />
       <XStack flex={1} flexWrap="wrap" columnGap={8}>
-        <Text variant="metaStrong" color={`$${color}`}>
+        <Text variant="metaStrong" color={`$${color}`} maxFontSizeMultiplier={1.5}>
           {t('common.offline')}
         </Text>
-        <Text variant="meta" color={`$${color}`} opacity={0.8} shrink={1}>
+        <Text variant="meta" color={`$${color}`} opacity={0.8} shrink={1} maxFontSizeMultiplier={1.5}>
           {detail}
         </Text>
       </XStack>
@@ -46,7 +46,7 @@ function RejectionBanner({ count }: { count: number }) {
     <Touchable onPress={() => router.push('/settings/sync')}>
       <XStack {...BANNER_STYLE} bg="$uncertainBackground">
         <Icon icon={TriangleAlert} color="uncertain" size={16} />
-        <Text variant="metaStrong" color="$uncertain" flex={1}>
+        <Text variant="metaStrong" color="$uncertain" flex={1} maxFontSizeMultiplier={1.5}>
           {t('common.rejectedChanges', { count })}
         </Text>
         <Icon icon={ChevronRight} color="uncertain" size={16} />

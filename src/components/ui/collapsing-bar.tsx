@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack } from 'tamagui';
@@ -14,8 +14,9 @@ import { BackButton, NAVIGATION_BAR_HEIGHT, NavigationTitle } from './navigation
 
 const SCRIM_COLORS = ['rgba(0, 0, 0, 0.45)', 'rgba(0, 0, 0, 0)'] as const;
 
-/** Tracks whether a header image, `visibleHeight` tall below the status bar, has scrolled under the bar. */
-export function useCollapsingBar(visibleHeight: number) {
+/** Tracks whether a header image, at most `maxVisibleHeight` tall below the status bar, has scrolled under the bar. */
+export function useCollapsingBar(maxVisibleHeight: number) {
+  const visibleHeight = Math.min(maxVisibleHeight, Math.round(useWindowDimensions().height / 3));
   const { top } = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
   return {

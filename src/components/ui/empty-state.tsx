@@ -7,7 +7,7 @@ import type { Backdrop, PlaceKind } from '@/lib/types';
 
 import { Text } from './text';
 
-export interface EmptyStateScene {
+interface EmptyStateScene {
   kind: PlaceKind;
   backdrop: Backdrop;
   hue: number;

@@ -1,20 +1,22 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
+  ref?: RefObject<FlashListRef<Item> | null>;
   /** The list returns to its top when this changes, as after a new filter. */
   scrollResetKey?: string;
 }
 
 /** A virtualised list that ends clear of the tab bar or home indicator. Rows bring their own margins. */
-export function ScreenList<Item>({ scrollResetKey, ...props }: ScreenListProps<Item>) {
+export function ScreenList<Item>({ ref, scrollResetKey, ...props }: ScreenListProps<Item>) {
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [listRef, scrollResetKey]);
 
   return (
     <FlashList

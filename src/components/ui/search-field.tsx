@@ -27,6 +27,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={1.5}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

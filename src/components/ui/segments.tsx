@@ -32,7 +32,7 @@ export function Segments<Value extends string | number>({ options, value, onChan
               style={{ minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}
             >
               <View px={16} py={9} rounded="$pill" bg={isSelected ? '$surfaceVariant' : 'transparent'}>
-                <Text variant="metaStrong" color={isSelected ? '$accent' : '$muted'}>
+                <Text variant="metaStrong" color={isSelected ? '$accent' : '$muted'} maxFontSizeMultiplier={1.5}>
                   {option.label}
                 </Text>
               </View>

@@ -5,6 +5,8 @@ export const downloads = {
   inProgress: 'Downloading',
   waiting: 'Waiting for signal',
   waitingMessage: 'The download continues by itself when you are back online.',
+  interrupted: 'Download interrupted',
+  interruptedMessage: 'Check your signal and the free space on this phone. Vikha keeps trying.',
   progress: '{{downloaded}} of {{total}}',
   complete: 'Available offline',
   remove: 'Remove download',

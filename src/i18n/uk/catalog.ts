@@ -8,7 +8,7 @@ export const catalog: UkrainianMessages<typeof english> = {
   continue: 'Продовжити',
   nextPlace: 'Далі: {{title}}',
   places: 'Місця',
-  noMatchTitle: 'Нічого не знайдено за запитом «{{query}}»',
+  noMatchTitle: 'Не знайдено: «{{query}}»',
   noMatchMessage: 'Спробуйте назву місця, міста чи країни українською або англійською.',
   showAll: 'Показати всі подорожі',
   emptyTitle: 'Тут поки немає подорожей',

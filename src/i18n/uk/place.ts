@@ -6,7 +6,7 @@ export const place: UkrainianMessages<typeof english> = {
   unsaveNamed: 'Вилучити зі збереженого: {{title}}',
   logVisit: 'Додати візит',
   directions: 'Маршрут',
-  chapter: 'Розділ {{numeral}}',
+  chapter: 'Розділ\u00a0{{numeral}}',
   distanceAway: 'за {{distance}}',
   visitedOn: 'Відвідано {{date}}',
   waitingToSync: 'Чекає на синхронізацію',

@@ -32,6 +32,13 @@ async function applyChange(change) {
   await advanceTime(100);
 }
 
+function rejectImage(files, hash) {
+  const downloadFile = files.downloadFile.getMockImplementation();
+  files.downloadFile.mockImplementation((url, ...rest) =>
+    url.endsWith(hash) ? Promise.reject(new Error('Status 404')) : downloadFile(url, ...rest),
+  );
+}
+
 beforeEach(() => useDownloads.setState({ downloads: [] }));
 
 test('downloads both sizes of every image of a collection in one tap', async () => {
@@ -52,6 +59,34 @@ test('resumes an interrupted download without fetching finished images again', a
 
   expect(files.listFiles('images')).toHaveLength(6);
   expect(files.downloadFile).toHaveBeenCalledTimes(7);
+});
+
+test('reports a download whose files cannot be written', async () => {
+  const { files } = await launchApp('/settings/downloads');
+  files.downloadFile.mockRejectedValue(new Error('No space left on device'));
+
+  await applyChange(() => addDownload('khmer'));
+
+  expect(screen.getByText(/^Download interrupted/)).toBeVisible();
+});
+
+test('completes a download that is queued behind a failing one', async () => {
+  const { files } = await launchApp('/', { user: buildSubscriber() });
+  rejectImage(files, 'angkor-wat');
+
+  await applyChange(() => ['khmer', 'byzantium'].forEach(addDownload));
+
+  expect(files.listFiles('images')).toContain('images/hagia-sophia.jpg');
+});
+
+test('caches a saved place while a download is failing', async () => {
+  const { files } = await launchApp('/collections/khmer', { user: buildUser() });
+  rejectImage(files, 'angkor-wat');
+  await applyChange(() => addDownload('khmer'));
+
+  await applyChange(() => fireEvent.press(screen.getByRole('button', { name: 'Save Bayon' })));
+
+  expect(files.listFiles('images')).toContain('images/bayon.jpg');
 });
 
 test('caches the text and images of a saved place that was never opened', async () => {

@@ -46,14 +46,34 @@ async function downloadCollection(files: FileStorage, collectionId: string): Pro
   const missingImages = listCollectionImages(collection).filter((image) => !isImageDownloaded(files, image));
   const totalBytes = estimateCollectionBytes(collection);
   let downloadedBytes = totalBytes - sumImageBytes(missingImages);
-  updateDownload({ collectionId, totalBytes, downloadedBytes });
+  updateDownload(collectionId, { totalBytes, downloadedBytes });
 
   for (const image of missingImages) {
     if (!hasDownload(collectionId)) return;
     await downloadImage(files, image);
     downloadedBytes += image.byteSize;
-    updateDownload({ collectionId, totalBytes, downloadedBytes });
+    updateDownload(collectionId, { downloadedBytes, isInterrupted: false });
   }
+}
+
+/** A download that fails does not hold up the others. Rejects with the first error once all have been tried. */
+async function downloadCollections(files: FileStorage, collectionIds: string[]): Promise<void> {
+  const errors: unknown[] = [];
+  for (const collectionId of collectionIds) {
+    try {
+      await downloadCollection(files, collectionId);
+    } catch (error) {
+      updateDownload(collectionId, { isInterrupted: true });
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
+}
+
+/** Fetches every text before any image, since the texts are small and matter more. */
+async function downloadSavedPlaces(files: FileStorage): Promise<void> {
+  const collections = await Promise.all(listIdsWithSavedPlaces().map(fetchCollection));
+  for (const image of collections.flatMap(listSavedImages)) await downloadImage(files, image);
 }
 
 function deleteUnusedImages(files: FileStorage): void {
@@ -68,12 +88,9 @@ export async function updateOfflineContent(files: FileStorage): Promise<void> {
   try {
     const { collections } = (await queryClient.fetchQuery(catalogQuery)).body;
     for (const collectionId of listDownloadedIds()) {
-      if (collections.some(({ id }) => id === collectionId)) await downloadCollection(files, collectionId);
-      else removeDownload(collectionId);
+      if (!collections.some(({ id }) => id === collectionId)) removeDownload(collectionId);
     }
-    for (const collectionId of listIdsWithSavedPlaces()) {
-      for (const image of listSavedImages(await fetchCollection(collectionId))) await downloadImage(files, image);
-    }
+    await downloadCollections(files, listDownloadedIds()).finally(() => downloadSavedPlaces(files));
   } finally {
     deleteUnusedImages(files);
   }
