@@ -34,6 +34,8 @@ export interface VisitForm {
   values: VisitFormValues;
   /** True from opening the camera or the library until its photo is ready. */
   isAwaitingPhoto: boolean;
+  /** What Save was about to queue. After a kill, it tells whether the form was already saved. */
+  submittedVisit?: VisitFields & Pick<LocalVisit, 'id' | 'photoKey'>;
 }
 
 interface FormSources {

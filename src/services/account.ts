@@ -12,6 +12,7 @@ import { refreshContent } from './content/content-queries';
 import { purgeAccountContent } from './content/offline-content';
 import { deleteExports } from './exports';
 import { RetryingTask } from './retrying-task';
+import { completeInterruptedSaves } from './save-visit';
 import type { FileStorage } from './services';
 import { connectLiveUpdates, type LiveUpdate } from './sync/live-updates';
 import { SyncEngine } from './sync/sync-engine';
@@ -81,7 +82,9 @@ export function openAccount(userId: string, files: FileStorage): () => void {
   deleteUnusedPhotos(files, userId, store.state.getState());
   deleteExports(files);
   const actions = new TravelActions(store, randomUUID, () => void engine.requestSync());
-  useAccount.setState({ account: { userId, travel: store.state, actions, requestSync } });
+  const account = { userId, travel: store.state, actions, requestSync };
+  completeInterruptedSaves(account);
+  useAccount.setState({ account });
 
   return () => {
     controller.abort();

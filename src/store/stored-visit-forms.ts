@@ -3,23 +3,21 @@ import type { VisitForm, VisitFormTarget } from '@/lib/visit-form';
 
 import { openAccountStorage } from './storage';
 
-/** A change to the shape of `VisitForm` needs a new version here. */
-function getKeyPrefix(placeId: string): string {
-  return `form:v1:${placeId}:`;
-}
+/** An incompatible change to the shape of `VisitForm` needs a new version here. */
+const KEY_PREFIX = 'form:v1:';
 
 export function getFormKey({ placeId, visitId, rejectionId }: VisitFormTarget): string {
-  return getKeyPrefix(placeId) + (rejectionId ?? visitId ?? 'new');
+  return `${KEY_PREFIX}${placeId}:${rejectionId ?? visitId ?? 'new'}`;
 }
 
 export function readStoredForm(userId: string, target: VisitFormTarget): VisitForm | undefined {
   return readJson(openAccountStorage(userId), getFormKey(target));
 }
 
-/** Lists the forms of `placeId` that a kill or an expired session closed before they were saved. */
-export function listStoredForms(userId: string, placeId: string): VisitForm[] {
+/** Lists the forms that a kill or an expired session closed before they were saved. */
+export function listStoredForms(userId: string): VisitForm[] {
   const storage = openAccountStorage(userId);
-  return listKeys(storage, getKeyPrefix(placeId)).flatMap((key) => readJson<VisitForm>(storage, key) ?? []);
+  return listKeys(storage, KEY_PREFIX).flatMap((key) => readJson<VisitForm>(storage, key) ?? []);
 }
 
 export function writeStoredForm(userId: string, form: VisitForm): void {

@@ -14,8 +14,10 @@ import { openVisitForm } from './open-visit-form';
 export function UnfinishedForms({ userId, placeId }: { userId: string; placeId: string }) {
   const { t } = useTranslation();
   const { formatVisitDate } = useFormatters();
-  const [forms, setForms] = useState<VisitForm[]>([]);
-  useFocusEffect(useCallback(() => setForms(listStoredForms(userId, placeId)), [userId, placeId]));
+  const [storedForms, setStoredForms] = useState<VisitForm[]>([]);
+  useFocusEffect(useCallback(() => setStoredForms(listStoredForms(userId)), [userId]));
+  // The form of a draft is opened and discarded by its RejectionCard.
+  const forms = storedForms.filter(({ target }) => target.placeId === placeId && !target.rejectionId);
   if (forms.length === 0) return null;
 
   return (

@@ -10,7 +10,7 @@ export interface VisitView {
 }
 
 /** Orders visits by date, earliest first, and those of one date as they were logged. */
-export function compareVisits(first: LocalVisit, second: LocalVisit): number {
+function compareVisits(first: LocalVisit, second: LocalVisit): number {
   if (first.visitDate !== second.visitDate) return first.visitDate < second.visitDate ? -1 : 1;
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
   return 0;

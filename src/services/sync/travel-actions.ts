@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import type { LocalVisit, VisitFields } from '@/lib/types';
+import { truncateDate } from '@/lib/visit-date';
 
 import { haveSameFields, listVisitOperations, pickVisitFields, type Operation } from './operations';
 import type { TravelStore } from './travel-store';
@@ -18,8 +17,8 @@ export class TravelActions {
     private readonly onEnqueue: () => void,
   ) {}
 
-  createVisit(placeId: string, input: VisitInput): LocalVisit {
-    const visit = applyInput({ id: this.createId(), placeId, createdAt: new Date().toISOString() }, input);
+  createVisit(placeId: string, input: VisitInput, id = this.createId()): LocalVisit {
+    const visit = applyInput({ id, placeId, createdAt: new Date().toISOString() }, input);
     const operations: Operation[] = [{ ...this.describeChange(visit), kind: 'createVisit' }];
     if (visit.photoKey) operations.push({ ...this.describeChange(visit), kind: 'setPhoto', basePhotoKeys: [null] });
     this.enqueueOperations(operations);
@@ -95,6 +94,6 @@ function refreshQueuedPhoto(operation: Operation, added: Operation[]): Operation
 function applyInput(identity: Pick<LocalVisit, 'id' | 'placeId' | 'createdAt'>, input: VisitInput): LocalVisit {
   const { id, placeId, createdAt } = identity;
   const note = input.note?.trim() || null;
-  const visitDate = dayjs(input.visitDate).startOf(input.datePrecision).format('YYYY-MM-DD');
+  const visitDate = truncateDate(input.visitDate, input.datePrecision);
   return { id, placeId, createdAt, ...pickVisitFields(input), visitDate, note, photoKey: input.photoKey };
 }
