@@ -3,33 +3,13 @@ import { useAccount } from '@/store/use-account';
 import { updateUser, useSession } from '@/store/use-session';
 
 import { api } from './api/api';
-import { readBody, REQUEST_TIMEOUT_MS } from './api/create-api-client';
+import { readBody } from './api/create-api-client';
 
-let cancelOverride: (() => void) | undefined;
-
-/**
- * Stores `shareLink` in the profile of `userId`. A profile request that was already in flight may still answer with
- * the earlier link, so `shareLink` overrides every reply until such requests have timed out. The profile is then
- * reloaded, in case another device changed the link meanwhile.
- */
 function storeShareLink(userId: string, shareLink: User['shareLink']): void {
-  function applyOverride() {
-    const { user } = useSession.getState();
-    if (user?.id === userId && user.shareLink?.token !== shareLink?.token) updateUser({ ...user, shareLink });
-  }
-
-  cancelOverride?.();
-  applyOverride();
-  const unsubscribe = useSession.subscribe(applyOverride);
-  const timer = setTimeout(() => {
-    unsubscribe();
-    void useAccount.getState().account?.requestSync();
-  }, REQUEST_TIMEOUT_MS);
-
-  cancelOverride = () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
+  const { user } = useSession.getState();
+  if (user?.id === userId) updateUser({ ...user, shareLink });
+  // A profile request in flight may still answer with the earlier link. This one runs after it.
+  void useAccount.getState().account?.requestSync();
 }
 
 /** Returns the URL of the active link of `user`, creating one when there is none. */

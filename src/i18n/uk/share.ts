@@ -8,10 +8,10 @@ export const share: UkrainianMessages<typeof english> = {
   placesVisited_few: 'Відвідано {{count}} місця',
   placesVisited_many: 'Відвідано {{count}} місць',
   placesVisited_other: 'Відвідано {{count}} місця',
-  acrossCollections_one: 'за {{count}} подорож',
-  acrossCollections_few: 'за {{count}} подорожі',
-  acrossCollections_many: 'за {{count}} подорожей',
-  acrossCollections_other: 'за {{count}} подорожі',
+  acrossCollections_one: 'у {{count}} подорожі',
+  acrossCollections_few: 'у {{count}} подорожах',
+  acrossCollections_many: 'у {{count}} подорожах',
+  acrossCollections_other: 'у {{count}} подорожі',
   completedChapters_one: 'пройдено {{count}} розділ',
   completedChapters_few: 'пройдено {{count}} розділи',
   completedChapters_many: 'пройдено {{count}} розділів',
@@ -31,7 +31,7 @@ export const share: UkrainianMessages<typeof english> = {
   revokeMessage:
     'Посилання та QR-код на вже надісланих картках перестануть працювати. Нове посилання можна створити будь-коли.',
   revoked: 'Посилання відкликано',
-  revokeFailed: 'Посилання може бути досі публічним. {{reason}}',
+  revokeFailed: 'Посилання досі може бути публічним. {{reason}}',
   guestTitle: 'Увійдіть, щоб поділитися здобутками',
   guestMessage: 'Покажіть, скільки вже побачили. Нотатки й фото лишаться приватними.',
 };
