@@ -7,6 +7,8 @@ import { buildUser } from './builders';
 import type { ApiHandlers } from './mock-api';
 import { advanceTime, renderApp } from './render-app';
 
+export const EMPTY_SYNC_PAGE = { visits: [], saves: [], cursor: 0, hasMore: false, reset: false };
+
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(1);
@@ -36,7 +38,7 @@ export async function openVisitForm(
 
 /** Has the running app pull `visit` through `api`, as if another device had written it. */
 export async function receiveVisit(api: ApiHandlers, visit: VisitRecord) {
-  api['GET /sync'] = () => ({ visits: [visit], saves: [], cursor: visit.version, hasMore: false, reset: false });
+  api['GET /sync'] = () => ({ ...EMPTY_SYNC_PAGE, visits: [visit], cursor: visit.version });
   void useAccount.getState().account.requestSync();
   await advanceTime(1);
 }

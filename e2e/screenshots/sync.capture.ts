@@ -2,6 +2,20 @@ import { openSignedIn } from '../support/session';
 import { createNoteConflict, createServerVisit, saveVisit } from '../support/visit-form';
 import { expect, test } from './capture';
 
+test('first sync', async ({ page, context, server, captureState }) => {
+  // The handler never answers, so the pull stays in flight.
+  await page.route('**:8080/sync?*', () => undefined);
+  await openSignedIn(page, await server.createSession(), '/');
+  await page.getByRole('tab', { name: 'Passport' }).click();
+  await expect(page.getByRole('heading', { name: 'Passport' })).toBeVisible();
+  await captureState('passport-loading');
+
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Saved' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureState('saved-not-synced');
+});
+
 test('sync', async ({ page, server, captureState }) => {
   await page.goto('/settings/sync');
   await expect(page.getByText('Sign in to sync')).toBeVisible();

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { pickPhoto, recoverPhoto, type PhotoSource } from '@/services/photo-picker';
 
@@ -23,6 +24,8 @@ export function usePhotoPicker({ isAwaitingPhoto, onAwaitingChange, onPick }: Ph
   }, [wasInterrupted, mutate]);
 
   function openPicker(source: PhotoSource) {
+    // A focused note would bring the keyboard back over the picked photo.
+    Keyboard.dismiss();
     onAwaitingChange(true);
     mutate(() => pickPhoto(source));
   }

@@ -4,6 +4,7 @@ import type { TravelState } from '@/services/sync/travel-store';
 import { useAccount } from '@/store/use-account';
 
 const guestTravel = createStore<TravelState>(() => ({
+  hasPulled: false,
   operations: [],
   rejections: [],
   savedPlaceIds: new Set(),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Seal } from '@/components/artwork/seal';
+import { LabelledArtwork } from '@/components/visit/labelled-artwork';
 import { useFormatters } from '@/hooks/use-formatters';
 import { formatChapterNumeral } from '@/lib/roman-numeral';
 import type { CatalogCollection } from '@/lib/types';
@@ -11,9 +11,10 @@ interface CompletionSealProps {
   /** Null for the seal of the whole collection. */
   chapterIndex: number | null;
   size: number;
+  onPress?: () => void;
 }
 
-export function CompletionSeal({ collection, chapterIndex, size }: CompletionSealProps) {
+export function CompletionSeal({ collection, chapterIndex, size, onPress }: CompletionSealProps) {
   const { t } = useTranslation();
   const { formatText } = useFormatters();
   const chapter = chapterIndex === null ? undefined : collection.chapters[chapterIndex];
@@ -22,8 +23,8 @@ export function CompletionSeal({ collection, chapterIndex, size }: CompletionSea
   const caption = t(chapter ? 'visit.chapterComplete' : 'visit.collectionComplete');
 
   return (
-    <View accessible role="img" aria-label={`${caption}: ${title}`}>
+    <LabelledArtwork label={`${caption}: ${title}`} onPress={onPress}>
       <Seal hue={collection.hue} title={title} caption={caption} numeral={numeral} size={size} />
-    </View>
+    </LabelledArtwork>
   );
 }

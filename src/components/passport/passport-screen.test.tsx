@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCollection, buildPlace, buildUser, buildVisit } from '../../../test-support/builders';
 import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
+import { EMPTY_SYNC_PAGE } from '../../../test-support/visit-form';
 
 const VISITS = [
   buildVisit('bayon', { visitDate: '2009-05-01', note: 'Faces everywhere', photoKey: 'photo-1' }),
@@ -36,7 +37,10 @@ test('sends a guest to Sign-in', async () => {
 });
 
 test('sends a user without visits to the catalog', async () => {
-  const { getPathname } = await renderApp('/passport', { user: buildUser() });
+  const { getPathname } = await renderApp('/passport', {
+    user: buildUser(),
+    api: { 'GET /sync': () => EMPTY_SYNC_PAGE },
+  });
 
   await pressButton('Browse journeys');
 
@@ -68,11 +72,20 @@ test('keeps the seals of a premium collection that is locked again', async () =>
 test('opens a place from its one stamp, which has the date of the first visit', async () => {
   const { getPathname } = await renderSection('Stamps');
 
-  fireEvent.press(screen.getByRole('img', { name: 'Stamp: Bayon, 1 May 2009, confirmed by location' }));
+  fireEvent.press(screen.getByRole('link', { name: 'Stamp: Bayon, 1 May 2009, confirmed by location' }));
   await advanceTime();
 
   expect(getPathname()).toBe('/places/bayon');
 });
+
+test.each([/^Stamp: Bayon/, /^Journey complete/])(
+  'puts the label %s on the link itself, for TalkBack',
+  async (label) => {
+    await renderSection('Stamps');
+
+    expect(screen.getByLabelText(label)).toHaveProp('role', 'link');
+  },
+);
 
 test('shows the note and photo of a visit in the journal', async () => {
   await renderSection('Journal');

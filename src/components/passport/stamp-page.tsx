@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import type { StampCell, StampPage } from '@/lib/passport/stamp-pages';
 
 import { CompletionSeal } from './completion-seal';
@@ -46,9 +45,13 @@ export function StampRow({ cells, isLastRow }: { cells: StampCell[]; isLastRow: 
         cell.type === 'stamp' ? (
           <StampSlot key={index} place={cell.place} size={stampSize} />
         ) : (
-          <Touchable key={index} role="link" onPress={() => router.push(`/collections/${cell.collection.id}`)}>
-            <CompletionSeal collection={cell.collection} chapterIndex={cell.chapterIndex} size={stampSize} />
-          </Touchable>
+          <CompletionSeal
+            key={index}
+            collection={cell.collection}
+            chapterIndex={cell.chapterIndex}
+            size={stampSize}
+            onPress={() => router.push(`/collections/${cell.collection.id}`)}
+          />
         ),
       )}
     </XStack>

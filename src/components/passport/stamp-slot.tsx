@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'tamagui';
 
 import { openPlace } from '@/components/place/open-place';
-import { Touchable } from '@/components/ui/touchable';
+import { LabelledArtwork } from '@/components/visit/labelled-artwork';
 import { PlaceStamp } from '@/components/visit/place-stamp';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTravel } from '@/hooks/use-travel';
@@ -22,20 +22,14 @@ export function StampSlot({ place, size, collectionId }: StampSlotProps) {
   const { t } = useTranslation();
   const title = useFormatters().formatText(place.title);
   const visits = useTravel((travel) => travel.visitsByPlaceId.get(place.id));
+  const handlePress = () => openPlace(place.id, collectionId);
+  if (visits) return <PlaceStamp place={place} visits={visits} size={size} onPress={handlePress} />;
 
   return (
-    <Touchable
-      role="link"
-      aria-label={visits ? undefined : `${title}, ${t('passport.notVisited')}`}
-      onPress={() => openPlace(place.id, collectionId)}
-    >
-      {visits ? (
-        <PlaceStamp place={place} visits={visits} size={size} />
-      ) : (
-        <View opacity={0.25}>
-          <UndatedStamp place={place} caption={t('passport.notYet')} size={size} />
-        </View>
-      )}
-    </Touchable>
+    <LabelledArtwork label={`${title}, ${t('passport.notVisited')}`} onPress={handlePress}>
+      <View opacity={0.25}>
+        <UndatedStamp place={place} caption={t('passport.notYet')} size={size} />
+      </View>
+    </LabelledArtwork>
   );
 }

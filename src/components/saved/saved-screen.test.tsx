@@ -4,7 +4,7 @@ import { useLocation } from '@/store/use-location';
 
 import { buildCatalog, buildPlace, buildUser } from '../../../test-support/builders';
 import { renderApp } from '../../../test-support/render-app';
-import { pressControl } from '../../../test-support/visit-form';
+import { EMPTY_SYNC_PAGE, pressControl } from '../../../test-support/visit-form';
 
 jest.mock('@/services/location', () => ({ locateDevice: async () => ({ status: 'noFix' }) }));
 // Jest loads the library's CommonJS build, whose gesture callbacks are not worklets. The swipe is tested end to end.
@@ -20,7 +20,7 @@ test.each([
   ['a guest', undefined, 'Sign in'],
   ['a user', buildUser(), 'Browse journeys'],
 ])('the empty state tells %s what to do next', async (_, user, buttonName) => {
-  await renderApp('/saved', { user });
+  await renderApp('/saved', { user, api: { 'GET /sync': () => EMPTY_SYNC_PAGE } });
 
   expect(screen.getByText('Save places you want to see.')).toBeVisible();
   expect(screen.getByRole('button', { name: buttonName })).toBeVisible();

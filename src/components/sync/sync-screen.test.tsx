@@ -8,7 +8,7 @@ import { useAccount } from '@/store/use-account';
 
 import { buildCatalog, buildUser, buildVisit } from '../../../test-support/builders';
 import { renderApp } from '../../../test-support/render-app';
-import { getTravel, listVisits, pressControl } from '../../../test-support/visit-form';
+import { EMPTY_SYNC_PAGE, getTravel, listVisits, pressControl, typeNote } from '../../../test-support/visit-form';
 
 const draft = buildVisit('bayon', { note: 'Draft note' });
 
@@ -53,7 +53,7 @@ test('Sync now pulls changes once the server answers', async () => {
   const user = buildUser();
   const api = {};
   await renderApp('/settings/sync', { user, api });
-  const page = { visits: [draft], saves: [], cursor: 1, hasMore: false, reset: false };
+  const page = { ...EMPTY_SYNC_PAGE, visits: [draft], cursor: 1 };
   Object.assign(api, { 'GET /sync': () => page, 'GET /me': () => user, 'GET /catalog': buildCatalog });
 
   await pressControl('Sync now');
@@ -103,6 +103,19 @@ test.each([
   await pressControl('Discard');
 
   expect(getTravel().rejections).toHaveLength(expectedCount);
+});
+
+test('discarding a draft on Place leaves no link to its unfinished form', async () => {
+  const user = buildUser();
+  await renderRejection({}, { user });
+  await pressControl('Use draft');
+  typeNote('Edited draft');
+  screen.unmount();
+  await renderApp('/places/bayon', { user });
+
+  await pressControl('Discard');
+
+  expect(screen.queryByText('Unfinished visit')).toBeNull();
 });
 
 test('dismisses a rejection that has no draft', async () => {

@@ -13,6 +13,7 @@ import { ErrorHint } from '@/components/ui/hint';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTravel } from '@/hooks/use-travel';
 import type { Account } from '@/store/use-account';
 import { useConnection, useIsOffline } from '@/store/use-connection';
 
@@ -31,6 +32,7 @@ interface SyncSummaryProps {
 export function SyncSummary({ account, pendingCount, rejectionCount }: SyncSummaryProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const hasPulled = useTravel((travel) => travel.hasPulled);
   const {
     mutate: requestSync,
     isPending: isSyncing,
@@ -47,14 +49,18 @@ export function SyncSummary({ account, pendingCount, rejectionCount }: SyncSumma
       const title = t('common.rejectedChanges', { count: rejectionCount });
       return { icon: TriangleAlert, color: 'uncertain', title, message: t('sync.rejectedMessage') } as const;
     }
-    return isOffline
-      ? ({ icon: CloudOff, color: 'text', title: t('common.offline'), message: t('sync.syncedMessage') } as const)
-      : ({
-          icon: CloudCheck,
-          color: 'visited',
-          title: t('sync.syncedTitle'),
-          message: t('sync.syncedMessage'),
-        } as const);
+    if (!hasPulled) {
+      const title = t('sync.notSyncedTitle');
+      return {
+        icon: isOffline ? CloudOff : RefreshCw,
+        color: 'text',
+        title,
+        message: t('sync.notSyncedMessage'),
+      } as const;
+    }
+    const message = t('sync.syncedMessage');
+    if (isOffline) return { icon: CloudOff, color: 'text', title: t('common.offline'), message } as const;
+    return { icon: CloudCheck, color: 'visited', title: t('sync.syncedTitle'), message } as const;
   }
 
   const { icon, color, title, message } = describeState();

@@ -21,6 +21,7 @@ import { PlaceStamp } from './place-stamp';
 import { StampPress } from './stamp-press';
 
 const STEP_DURATION_MS = 2600;
+const MODAL_DISMISSAL_MS = 350;
 const CARD_WIDTH = 256;
 
 function CelebrationCard({ title, subtitle, children }: { title: string; subtitle: string; children: ReactNode }) {
@@ -38,7 +39,7 @@ function CelebrationCard({ title, subtitle, children }: { title: string; subtitl
       borderColor="$divider"
       boxShadow="0 12px 48px rgba(0, 0, 0, 0.35)"
     >
-      <StampPress>{children}</StampPress>
+      {children}
       <Text variant="rowTitle" text="center" pt={8} maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
@@ -56,7 +57,9 @@ function SealCard({ completion: { hue, title, chapterIndex } }: { completion: Co
   const numeral = chapterIndex === null ? undefined : formatChapterNumeral(chapterIndex);
   return (
     <CelebrationCard title={caption} subtitle={titleText}>
-      <Seal hue={hue} title={titleText} caption={caption} numeral={numeral} size={196} />
+      <StampPress>
+        <Seal hue={hue} title={titleText} caption={caption} numeral={numeral} size={196} />
+      </StampPress>
     </CelebrationCard>
   );
 }
@@ -97,7 +100,9 @@ function CelebrationSequence({ place, visits, completions }: CelebrationProps & 
           <CelebrationCard title={t('visit.stampEarned')} subtitle={formatText(place.title)}>
             {/* On a phone the portal renders at its host, which is above the catalog's provider. */}
             <CatalogContext value={catalog}>
-              <PlaceStamp place={place} visits={visits} size={164} />
+              <StampPress delayMs={MODAL_DISMISSAL_MS}>
+                <PlaceStamp place={place} visits={visits} size={164} />
+              </StampPress>
             </CatalogContext>
           </CelebrationCard>
         )}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Stamp } from '@/components/artwork/stamp';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -7,15 +6,18 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { getPlaceHue } from '@/lib/catalog-index';
 import type { CatalogPlace, LocalVisit } from '@/lib/types';
 
+import { LabelledArtwork } from './labelled-artwork';
+
 interface PlaceStampProps {
   place: CatalogPlace;
   /** The visits to `place`, earliest first. */
   visits: readonly LocalVisit[];
   size: number;
+  onPress?: () => void;
 }
 
 /** The stamp of a visited place, dated by its first visit. */
-export function PlaceStamp({ place, visits, size }: PlaceStampProps) {
+export function PlaceStamp({ place, visits, size, onPress }: PlaceStampProps) {
   const { t } = useTranslation();
   const { formatText, formatVisitDate } = useFormatters();
   const hue = getPlaceHue(useCatalog(), place);
@@ -27,7 +29,7 @@ export function PlaceStamp({ place, visits, size }: PlaceStampProps) {
   const label = t(isVerified ? 'visit.verifiedStamp' : 'visit.stamp', { title, date: formatVisitDate(firstVisit) });
 
   return (
-    <View accessible role="img" aria-label={label}>
+    <LabelledArtwork label={label} onPress={onPress}>
       <Stamp
         place={place}
         collectionId={place.collectionId}
@@ -37,6 +39,6 @@ export function PlaceStamp({ place, visits, size }: PlaceStampProps) {
         isVerified={isVerified}
         size={size}
       />
-    </View>
+    </LabelledArtwork>
   );
 }

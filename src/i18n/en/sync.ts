@@ -4,6 +4,8 @@ export const sync = {
   guestMessage: 'Your visits and saved places will follow you to every device.',
   syncedTitle: 'Everything is synced',
   syncedMessage: 'Your visits, photos and saved places are in your account.',
+  notSyncedTitle: 'This phone hasn’t synced yet',
+  notSyncedMessage: 'Your visits and saved places will appear as soon as it does.',
   rejectedMessage: 'Everything else is in your account.',
   pendingTitle_one: '{{count}} change is waiting',
   pendingTitle_other: '{{count}} changes are waiting',

@@ -7,6 +7,8 @@ export const sync: UkrainianMessages<typeof english> = {
   guestMessage: 'Ваші візити й збережені місця будуть на всіх ваших пристроях.',
   syncedTitle: 'Усе синхронізовано',
   syncedMessage: 'Візити, фото й збережені місця є у вашому обліковому записі.',
+  notSyncedTitle: 'Цей телефон ще не синхронізовано',
+  notSyncedMessage: 'Ваші візити й збережені місця з’являться після синхронізації.',
   rejectedMessage: 'Усе інше вже у вашому обліковому записі.',
   pendingTitle_one: '{{count}} зміна в черзі',
   pendingTitle_few: '{{count}} зміни в черзі',

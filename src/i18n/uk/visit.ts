@@ -18,7 +18,7 @@ export const visit: UkrainianMessages<typeof english> = {
   chooseMonth: '{{value}}, вибрати місяць',
   chooseYear: '{{value}}, вибрати рік',
   chooseDecade: '{{value}}, вибрати десятиліття',
-  decade: '{{year}}-ті',
+  decade: '{{year}}-і',
   duplicateDate: 'У вас уже є візит сюди з цією датою. Можна зберегти ще один.',
   atPlaceNow: 'Я зараз тут',
   distanceAway: 'Ви за {{distance}} від місця',

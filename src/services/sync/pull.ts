@@ -53,5 +53,5 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   }
   store.mergeServerRows(changes);
   // The cursor moves last, so a kill before this line only repeats the pull.
-  replica.setCursor(changes.cursor);
+  store.completePull(changes.cursor);
 }

@@ -10,6 +10,8 @@ import { Replica } from './replica';
 
 export interface TravelState extends Outbox, VisitView {
   savedPlaceIds: ReadonlySet<string>;
+  /** False until a pull completes after the sign-in. Until then, an empty view says nothing about the account. */
+  hasPulled: boolean;
 }
 
 /** One account's visits and saves on this device. Every change reaches storage before it reaches a screen. */
@@ -24,6 +26,7 @@ export class TravelStore {
       ...outbox,
       ...buildVisitView(this.replica, outbox.operations),
       savedPlaceIds: buildSavedPlaceIds(this.replica, outbox.operations),
+      hasPulled: this.replica.hasCursor(),
     }));
   }
 
@@ -45,6 +48,11 @@ export class TravelStore {
     if (haveVisitsChanged || haveSavesChanged) this.publishState(this.getOutbox(), haveVisitsChanged);
   }
 
+  completePull(cursor: number): void {
+    this.replica.setCursor(cursor);
+    this.state.setState({ hasPulled: true });
+  }
+
   /** Removes what the server also has, and keeps queued operations and drafts. */
   clearServerRows(): void {
     this.replica.clearRows();
@@ -57,6 +65,7 @@ export class TravelStore {
       ...outbox,
       ...(haveVisitsChanged && buildVisitView(this.replica, outbox.operations)),
       savedPlaceIds: buildSavedPlaceIds(this.replica, outbox.operations),
+      hasPulled: this.replica.hasCursor(),
     });
   }
 }
