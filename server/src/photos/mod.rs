@@ -133,10 +133,9 @@ async fn delete_photo(
 ) -> ApiResult<Json<VisitRecord>> {
     let mut transaction = begin_user_transaction(&state.pool, user.id).await?;
     match check_write(load_visit(&mut *transaction, user.id, id).await?, base.version, &idempotency_key)? {
-        WriteDecision::Apply(row) if row.photo_key.is_some() => {
-            commit_photo(transaction, &row, None, &idempotency_key).await.map(Json)
-        }
-        WriteDecision::Apply(row) | WriteDecision::Replay(row) => Ok(Json(row.into())),
+        // Raises the version even without a photo, so that an upload still in transit conflicts instead of applying.
+        WriteDecision::Apply(row) => commit_photo(transaction, &row, None, &idempotency_key).await.map(Json),
+        WriteDecision::Replay(row) => Ok(Json(row.into())),
     }
 }
 

@@ -116,6 +116,14 @@ async fn upload_does_not_revive_a_deleted_visit() {
 }
 
 #[tokio::test]
+async fn upload_that_arrives_after_its_removal_conflicts() {
+    let (_app, user) = TestApp::start_with_user().await;
+    let visit = user.create_visit(json!({})).await;
+    delete_photo(&user, &visit).await.expect_status(200);
+    user.upload_photo(&visit, "version=1", &build_jpeg(8, 8)).await.expect_problem(409, "version_conflict");
+}
+
+#[tokio::test]
 async fn editing_a_visit_keeps_its_photo() {
     let (_app, user) = TestApp::start_with_user().await;
     let visit = user.create_visit_with_photo(json!({})).await;
