@@ -1,4 +1,5 @@
 import { act, renderRouter } from 'expo-router/testing-library';
+import { createMMKV } from 'react-native-mmkv';
 
 import { AppProviders } from '@/components/app-providers';
 import { writeJson } from '@/lib/key-value-storage';
@@ -50,6 +51,7 @@ export async function renderApp(route: string, options: AppOptions = {}) {
 
   queryClient.clear();
   contentStorage.clearAll();
+  createMMKV({ id: 'device' }).remove('session-cleanup');
   if (catalog) cacheCatalog(catalog);
   usePreferences.setState({ language });
   useSession.setState({ user, sessionToken: null, issuedAt: Date.now(), endReason: null });
