@@ -1,3 +1,4 @@
+import { runPanelAction } from '../support/premium';
 import { openSignedIn } from '../support/session';
 import { openGoogleConsent, requestSignInEmail } from '../support/sign-in';
 import { expect, test } from './capture';
@@ -91,4 +92,15 @@ test('settings as a subscriber', async ({ page, server, captureState }) => {
   await openSignedIn(page, await server.createSession('subscriber'), '/settings');
   await expect(page.getByText('Renews on')).toBeVisible();
   await captureState('settings-subscriber');
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await captureState('delete-account-subscriber');
+});
+
+test('settings during a grace period', async ({ page, captureState }) => {
+  await page.goto('/settings');
+  await runPanelAction(page, 'Subscriber');
+  await runPanelAction(page, 'Enter grace');
+  await expect(page.getByText('Update payment by')).toBeVisible();
+  await captureState('settings-grace');
 });

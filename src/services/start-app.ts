@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
 import { trackAppActivity } from './app-activity';
+import { trackRevocations } from './auth/revocation';
+import { trackSignInState } from './auth/sign-in-state';
 import { trackOfflineContent } from './content/track-offline-content';
 import { trackPremiumAccess } from './premium-access';
 import { trackReceiptDelivery } from './purchases/receipt-delivery';
@@ -16,6 +18,8 @@ export function startApp(services: Services): () => void {
   const stoppers = [
     trackAppActivity(),
     trackSession(services),
+    trackSignInState(),
+    trackRevocations(services.secureStorage),
     trackPremiumAccess(),
     trackReceiptDelivery(),
     trackStoreUpdates(services.billing),

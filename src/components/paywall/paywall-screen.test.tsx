@@ -3,6 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import type { User } from '@/lib/types';
 import { storelessBilling } from '@/services/device/billing';
+import { enqueueReceipts } from '@/services/purchases/receipt-queue';
 import { startSession } from '@/store/use-session';
 import { setSignInIntent, useSignInIntent } from '@/store/use-sign-in-intent';
 
@@ -88,7 +89,7 @@ describe('offer', () => {
 
   test.each([
     ['Умови', 'terms'],
-    ['Приватність', 'privacy'],
+    ['Конфіденційність', 'privacy'],
   ])('opens "%s" in the app’s language', async (name, page) => {
     await renderApp('/paywall', { language: 'uk' });
 
@@ -117,6 +118,16 @@ describe('Subscribe', () => {
 
     expect(getPathname()).toBe('/collections/byzantium');
     expect(screen.getByRole('button', { name: 'Start' })).toBeVisible();
+  });
+
+  test('ignores a contentPath outside the app after a success', async () => {
+    const route = '/paywall?contentPath=https%3A%2F%2Fexample.com';
+    const { getPathname } = await renderApp(route, { user, api, services: { billing } });
+
+    await pressButton('Subscribe');
+    await advanceTime(SUCCESS_DURATION_MS);
+
+    expect(getPathname()).toBe('/');
   });
 
   test('stays busy when the Paywall is reopened before the store answers', async () => {
@@ -215,6 +226,17 @@ describe('guest', () => {
     await signInAs(user);
 
     expect(screen.getByText('Nothing to restore')).toBeVisible();
+  });
+
+  test('pays nothing after signing in to an account with an undelivered receipt', async () => {
+    enqueueReceipts(user.id, [PURCHASED_RESULT.receipt]);
+    await openPaywall({ user: undefined, api: {} });
+    await pressButton('Subscribe');
+
+    await signInAs(user);
+
+    expect(screen.getByText('Confirming your purchase')).toBeVisible();
+    expect(billing.purchase).not.toHaveBeenCalled();
   });
 
   test('pays nothing after signing in to an account that has Premium', async () => {

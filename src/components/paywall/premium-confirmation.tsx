@@ -7,11 +7,12 @@ import { View, YStack } from 'tamagui';
 
 import { Seal } from '@/components/artwork/seal';
 import { Button } from '@/components/ui/button';
-import { navigateBack } from '@/components/ui/navigation-bar';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSubscription } from '@/hooks/use-subscription';
 import type { Entitlement } from '@/lib/types';
+
+import { useClosePaywall } from './use-close-paywall';
 
 export const SUCCESS_DURATION_MS = 2000;
 const SEAL_HUE = 12;
@@ -43,13 +44,14 @@ function Confirmation({ title, message, children }: { title: string; message: st
 export function PurchaseSuccess() {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const closePaywall = useClosePaywall();
 
   useEffect(() => {
     if (!isFocused) return;
     void notificationAsync(NotificationFeedbackType.Success);
-    const timer = setTimeout(navigateBack, SUCCESS_DURATION_MS);
+    const timer = setTimeout(closePaywall, SUCCESS_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isFocused]);
+  }, [isFocused, closePaywall]);
 
   return <Confirmation title={t('paywall.successTitle')} message={t('paywall.successMessage')} />;
 }
@@ -57,9 +59,10 @@ export function PurchaseSuccess() {
 export function AlreadySubscribed({ entitlement }: { entitlement: Entitlement }) {
   const { t } = useTranslation();
   const { summary } = useSubscription(entitlement);
+  const closePaywall = useClosePaywall();
   return (
     <Confirmation title={t('paywall.subscribedTitle')} message={summary}>
-      <Button label={t('paywall.continue')} onPress={navigateBack} />
+      <Button label={t('paywall.continue')} onPress={closePaywall} />
       <Button
         variant="plain"
         label={t('paywall.viewSubscription')}

@@ -5,5 +5,5 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 
 export function SeePlansButton({ variant }: Pick<ButtonProps, 'variant'>) {
   const { t } = useTranslation();
-  return <Button variant={variant} label={t('paywall.seePlans')} onPress={() => router.push('/paywall')} />;
+  return <Button variant={variant} label={t('paywall.seePlans')} onPress={() => router.navigate('/paywall')} />;
 }

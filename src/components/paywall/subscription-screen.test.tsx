@@ -20,7 +20,7 @@ test.each([
   ['Active', /^Renews on 12 March 2999/, {}],
   ['Cancelled', /^Ends on 12 March 2999/, { willRenew: false }],
   ['Payment problem', /payment method by 12 March 2999/, { status: 'grace' }],
-  ['A gift from Vikha', /^Ends on 12 March 2999/, { productId: null, willRenew: false }],
+  ['A gift from Vikha', /open until 12 March 2999/, { productId: null, willRenew: false }],
   ['Expired', /^Ended on 5 June 2020/, { status: 'expired', expiresAt: '2020-06-05T12:00:00' }],
   ['No subscription', /^The free journeys/, buildUser().entitlement],
 ])('shows the status "%s" with its summary', async (expectedStatus, expectedSummary, overrides) => {
@@ -34,6 +34,12 @@ test('names the plan', async () => {
   await renderSubscription({ productId: 'monthly' });
 
   expect(screen.getByText('Monthly')).toBeVisible();
+});
+
+test('names no plan after the subscription has expired', async () => {
+  await renderSubscription({ status: 'expired', expiresAt: '2020-06-05T12:00:00' });
+
+  expect(screen.queryByText('Yearly')).toBeNull();
 });
 
 test('shows a cached subscription as expired once its date passes offline', async () => {

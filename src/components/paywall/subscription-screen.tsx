@@ -37,7 +37,7 @@ export function SubscriptionScreen() {
           </>
         ) : (
           <EmptyState scene={{ kind: 'tower-temple', backdrop: 'forest', hue: 18 }} title={t('paywall.guestTitle')}>
-            <Button label={t('common.signIn')} onPress={() => openSignIn()} />
+            <Button label={t('common.signIn')} onPress={openSignIn} />
             <SeePlansButton variant="plain" />
           </EmptyState>
         )}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useRoutePath } from 'expo-router';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 
@@ -6,5 +6,7 @@ import { Button } from '@/components/ui/button';
 
 export function UnlockButton() {
   const { t } = useTranslation();
-  return <Button isWide icon={LockOpen} label={t('collection.unlock')} onPress={() => router.push('/paywall')} />;
+  const contentPath = useRoutePath();
+  const openPaywall = () => router.navigate({ pathname: '/paywall', params: { contentPath } });
+  return <Button isWide icon={LockOpen} label={t('collection.unlock')} onPress={openPaywall} />;
 }

@@ -1,18 +1,16 @@
 import Constants from 'expo-constants';
 import { openBrowserAsync } from 'expo-web-browser';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Hammer from 'lucide-react-native/icons/hammer';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
 import { AppMark } from '@/components/artwork/app-mark';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Label } from '@/components/ui/label';
+import { LinkRow } from '@/components/ui/link-row';
 import { NavigationBar } from '@/components/ui/navigation-bar';
-import { Row, RowGroup } from '@/components/ui/row-group';
+import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
@@ -35,10 +33,6 @@ const CREDITS = [
   { name: 'Literata', descriptionKey: 'fontCredit', url: 'https://fonts.google.com/specimen/Literata' },
   { name: 'Inter', descriptionKey: 'fontCredit', url: 'https://fonts.google.com/specimen/Inter' },
 ] as const;
-
-function LinkRow(props: ComponentProps<typeof Row>) {
-  return <Row role="link" accessory={<Icon icon={ArrowUpRight} color="accent" size={18} />} {...props} />;
-}
 
 export function AboutScreen() {
   const { t } = useTranslation();

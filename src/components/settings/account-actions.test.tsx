@@ -5,7 +5,7 @@ import { openAccountStorage } from '@/store/storage';
 import { useAccount } from '@/store/use-account';
 import { startSession } from '@/store/use-session';
 
-import { buildUser, buildVisit } from '../../../test-support/builders';
+import { buildSubscriber, buildUser, buildVisit } from '../../../test-support/builders';
 import { createProblemResponse } from '../../../test-support/mock-api';
 import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
@@ -117,7 +117,13 @@ describe('deletion', () => {
     expect(readStoredTravel(user.id).operations).toEqual([]);
   });
 
-  test('sends nothing when the question is declined', async () => {
+  test('links a subscriber to the store’s management page', async () => {
+    await renderApp('/settings/delete-account', { user: buildSubscriber() });
+
+    expect(screen.getByRole('link', { name: /Manage subscription/ })).toBeVisible();
+  });
+
+  test('sends nothing when the confirmation is declined', async () => {
     const deleteUser = jest.fn(createEmptyResponse);
     const { services } = await openDeletion({ 'DELETE /me': deleteUser });
     services.dialogs.requestConfirmation.mockResolvedValue(false);

@@ -7,9 +7,9 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
+import { ManageSubscriptionRow } from '@/components/paywall/manage-subscription-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorHint } from '@/components/ui/hint';
@@ -22,6 +22,7 @@ import { useServices } from '@/hooks/use-services';
 import { useTravel } from '@/hooks/use-travel';
 import type { User } from '@/lib/types';
 import { DELETE_ACCOUNT_MUTATION_KEY, deleteAccount } from '@/services/profile';
+import { APP_STORE } from '@/services/purchases/app-store';
 import { showToast } from '@/store/use-toast';
 
 import { AccountPage } from './account-page';
@@ -45,7 +46,7 @@ function DeletedItems({ user }: { user: User }) {
 
 function SubscriptionWarning() {
   const { t } = useTranslation();
-  const store = t(Platform.OS === 'ios' ? 'settings.appStore' : 'settings.googlePlay');
+  const store = t(APP_STORE.nameKey);
   return (
     <Card bg="$uncertainBackground" gap={4} p={14}>
       <XStack items="center" gap={8}>
@@ -93,6 +94,7 @@ function DeletionForm({ user }: { user: User }) {
       <DeletedItems user={user} />
       <SubscriptionWarning />
       <RowGroup>
+        {user.entitlement.productId !== null && <ManageSubscriptionRow />}
         <ExportRow />
       </RowGroup>
       <YStack mt="auto" gap={8}>

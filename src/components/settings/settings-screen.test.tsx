@@ -35,7 +35,8 @@ test('offers a guest Sign-in instead of the account rows', async () => {
 test.each([
   ['Renews on 15 June 2999', { expiresAt: '2999-06-15T12:00:00Z' }],
   ['Active until 15 June 2999', { expiresAt: '2999-06-15T12:00:00Z', willRenew: false }],
-  ['Your Premium has ended', { expiresAt: '2020-06-15T12:00:00Z' }],
+  ['Update payment by 15 June 2999', { expiresAt: '2999-06-15T12:00:00Z', status: 'grace' }],
+  ['Premium ended on 15 June 2020', { expiresAt: '2020-06-15T12:00:00Z' }],
 ])('describes the subscription as "%s"', async (expectedText, overrides) => {
   const entitlement = { ...buildSubscriber().entitlement, ...overrides };
 

@@ -8,32 +8,36 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/row-group';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTravel } from '@/hooks/use-travel';
+import { getSubscriptionState } from '@/lib/subscription-state';
 import { countPendingChanges } from '@/services/sync/operations';
 import { useIsOffline } from '@/store/use-connection';
 import { sumDownloadedBytes, useDownloads } from '@/store/use-downloads';
 import { usePremium } from '@/store/use-premium';
 import { useSession } from '@/store/use-session';
 
+const EXPIRY_KEYS = {
+  renewing: 'paywall.renewingSummary',
+  ending: 'settings.activeUntil',
+  granted: 'settings.activeUntil',
+  grace: 'settings.paymentDue',
+  expired: 'settings.premiumEnded',
+} as const;
+
 export function SubscriptionRow() {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const entitlement = useSession((state) => state.user?.entitlement);
   const hasPremium = usePremium((state) => state.hasPremium);
-
-  function describeExpiry() {
-    if (!entitlement?.expiresAt) return undefined;
-    const date = formatTimestamp(entitlement.expiresAt);
-    if (!hasPremium) return t('settings.premiumEnded');
-    const willRenew = entitlement.willRenew && entitlement.status === 'active';
-    return t(willRenew ? 'settings.renewsOn' : 'settings.activeUntil', { date });
-  }
+  const state = entitlement ? getSubscriptionState(entitlement, hasPremium) : 'free';
+  const date = entitlement?.expiresAt && formatTimestamp(entitlement.expiresAt);
 
   return (
     <Row
-      icon={Crown}
-      title={t('settings.subscription')}
-      value={t(hasPremium ? 'common.premium' : 'common.free')}
-      description={describeExpiry()}
+      icon={state === 'grace' ? TriangleAlert : Crown}
+      color={state === 'grace' ? 'uncertain' : 'text'}
+      title={t('paywall.subscription')}
+      value={t(hasPremium ? 'common.premium' : 'settings.none')}
+      description={state === 'free' ? undefined : t(EXPIRY_KEYS[state], { date })}
       onPress={() => router.push('/settings/subscription')}
     />
   );
@@ -47,7 +51,7 @@ export function DownloadsRow() {
     <Row
       icon={Download}
       title={t('downloads.title')}
-      value={downloads.length > 0 ? formatByteSize(sumDownloadedBytes(downloads)) : t('settings.noDownloads')}
+      value={downloads.length > 0 ? formatByteSize(sumDownloadedBytes(downloads)) : t('settings.none')}
       onPress={() => router.push('/settings/downloads')}
     />
   );

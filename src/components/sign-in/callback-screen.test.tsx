@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildUser } from '../../../test-support/builders';
 import { createProblemResponse } from '../../../test-support/mock-api';
@@ -17,6 +18,14 @@ test.each([
   await renderApp(route, { api: createSignInApi() });
 
   expect(await screen.findByRole('heading', { name: expectedHeading })).toBeVisible();
+});
+
+test('announces a failure to screen readers', async () => {
+  await renderApp('/sign-in', { api: createSignInApi() });
+
+  await openLink();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('This link is for another device');
 });
 
 test('leads from an expired link back to Sign-in', async () => {

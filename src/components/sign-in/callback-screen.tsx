@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { NavigationBar } from '@/components/ui/navigation-bar';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useServices } from '@/hooks/use-services';
@@ -18,7 +19,13 @@ import { useLeaveWhenSignedIn } from './use-leave-when-signed-in';
 
 const FAILURE_SCENE = { kind: 'city-wall', backdrop: 'hills', hue: 18 } as const;
 
-function CallbackStatus({ linkToken, error }: CallbackParams) {
+function CallbackFailure(props: { title: string; message: string; children: ReactNode }) {
+  useAnnouncement(props.title);
+  return <EmptyState scene={FAILURE_SCENE} {...props} />;
+}
+
+function CallbackStatus() {
+  const { linkToken, error } = useLocalSearchParams<CallbackParams>();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { secureStorage } = useServices();
@@ -29,16 +36,16 @@ function CallbackStatus({ linkToken, error }: CallbackParams) {
 
   if (callback.isError) {
     return (
-      <EmptyState scene={FAILURE_SCENE} title={t('signIn.failedTitle')} message={formatError(callback.error)}>
+      <CallbackFailure title={t('signIn.failedTitle')} message={formatError(callback.error)}>
         <Button label={t('common.retry')} onPress={() => mutate({ linkToken, error })} />
-      </EmptyState>
+      </CallbackFailure>
     );
   }
   if (outcome && outcome !== 'signedIn') {
     return (
-      <EmptyState scene={FAILURE_SCENE} title={t(`signIn.${outcome}Title`)} message={t(`signIn.${outcome}Message`)}>
+      <CallbackFailure title={t(`signIn.${outcome}Title`)} message={t(`signIn.${outcome}Message`)}>
         <Button label={t('signIn.backToSignIn')} onPress={() => router.dismissTo('/sign-in')} />
-      </EmptyState>
+      </CallbackFailure>
     );
   }
   return (
@@ -49,13 +56,13 @@ function CallbackStatus({ linkToken, error }: CallbackParams) {
 }
 
 /** The screen that an e-mailed link or Google's redirect opens. */
-export function CallbackScreen({ linkToken, error }: CallbackParams) {
+export function CallbackScreen() {
   useLeaveWhenSignedIn();
   return (
     <Screen isModal>
       <NavigationBar isModal />
       <ScreenScrollView>
-        <CallbackStatus linkToken={linkToken} error={error} />
+        <CallbackStatus />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,19 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
+import { SUCCESS_DURATION_MS } from '@/components/paywall/premium-confirmation';
 import { storelessBilling } from '@/services/device/billing';
 import { INTENT_LIFETIME_MS, useSignInIntent } from '@/store/use-sign-in-intent';
 
 import { buildUser } from '../../../test-support/builders';
 import { createProblemResponse } from '../../../test-support/mock-api';
+import { createEntitlementApi, createMockBilling } from '../../../test-support/mock-billing';
 import { pressButton } from '../../../test-support/press-button';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
 import { createSignInApi, LINK_ROUTE, openLink, prepareSignIn, submitAddress } from '../../../test-support/sign-in';
 
 beforeEach(prepareSignIn);
 
-async function restartThroughLink({ services }) {
+async function restartThroughLink({ services, api = createSignInApi() }) {
   screen.unmount();
-  await renderApp(LINK_ROUTE, { api: createSignInApi(), services });
+  await renderApp(LINK_ROUTE, { api, services });
   await advanceTime(10);
 }
 
@@ -45,6 +47,22 @@ describe.each([
     await pressButton('Close');
 
     expect(app.getPathname()).toBe('/places/bayon');
+  });
+
+  test('completes Subscribe and returns to the locked content', async () => {
+    const user = buildUser();
+    const verifyLink = () => ({ sessionToken: 'new-token', user });
+    const api = createSignInApi({ ...createEntitlementApi(user), 'POST /auth/verify-link': verifyLink });
+    const services = { billing: createMockBilling() };
+    const app = await renderApp('/places/hagia-sophia?collectionId=byzantium', { api, services });
+    await pressButton('Unlock with Premium');
+    await pressButton('Subscribe');
+    await submitAddress();
+
+    await deliverLink({ ...app, api });
+    await advanceTime(SUCCESS_DURATION_MS);
+
+    expect(screen).toHavePathnameWithParams('/places/hagia-sophia?collectionId=byzantium');
   });
 
   test('returns to Paywall, which completes Restore', async () => {

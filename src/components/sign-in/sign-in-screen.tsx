@@ -22,7 +22,7 @@ export function SignInScreen() {
 
   return (
     <Screen isModal>
-      <NavigationBar isModal title={t('common.signIn')} />
+      <NavigationBar isModal title={t('signIn.title')} />
       {isEmailSent ? (
         <FormScrollView key="inbox">
           <InboxStep onChangeAddress={() => setIsEmailSent(false)} />

@@ -14,7 +14,7 @@ function completeIntent(account: Account): void {
   else navigateBack();
 
   const action = intent?.action;
-  // Paywall completes and clears these two itself.
+  // The Paywall completes and clears these two itself, in `usePurchaseIntent`.
   if (action?.kind === 'subscribe' || action?.kind === 'restore') return;
   setSignInIntent(null);
   if (action?.kind === 'logVisit') return router.push(`/log-visit?placeId=${action.placeId}`);

@@ -17,10 +17,9 @@ export const settings = {
   discardNameMessage: 'It hasn’t been saved yet.',
   discard: 'Discard',
 
-  subscription: 'Subscription',
-  renewsOn: 'Renews on {{date}}',
   activeUntil: 'Active until {{date}}',
-  premiumEnded: 'Your Premium has ended',
+  premiumEnded: 'Premium ended on {{date}}',
+  paymentDue: 'Update payment by {{date}}',
 
   language: 'Language',
   system: 'Same as phone',
@@ -36,7 +35,7 @@ export const settings = {
   locationDenied: 'Not allowed',
   systemSettingsFailed: 'Open your phone’s settings and choose Vikha to change this.',
 
-  noDownloads: 'None',
+  none: 'None',
   sync: 'Sync',
   synced: 'Up to date',
   syncPending: 'Waiting: {{value}}',
@@ -65,8 +64,6 @@ export const settings = {
   cancelSubscriptionTitle: 'Cancel Premium separately',
   cancelSubscriptionMessage:
     'Deleting your account doesn’t cancel a subscription. If you have one, cancel it in {{store}}, or you will still be charged.',
-  appStore: 'the App Store',
-  googlePlay: 'Google Play',
   deleteForever: 'Delete my account',
   deleteConfirmTitle: 'Delete your account?',
   deleteConfirmMessage: 'Your visits, notes, photos and saved places will be gone for good.',
@@ -96,6 +93,8 @@ export const settings = {
   commonsCredit: 'Photos. Each names its author and licence',
   naturalEarthCredit: 'Outlines of land and water · Public domain',
   fontCredit: 'Typeface · SIL Open Font License 1.1',
-  privacy: 'Privacy',
+  privacy: 'Privacy policy',
+  privacyLink: 'Privacy',
   terms: 'Terms of use',
+  termsLink: 'Terms',
 };

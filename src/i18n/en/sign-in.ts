@@ -1,4 +1,5 @@
 export const signIn = {
+  title: 'Sign in',
   defaultTitle: 'Start your passport',
   defaultMessage: 'Save places, log visits and collect a stamp for each one, on all your devices.',
   saveTitle: 'Keep it for your trip',
@@ -10,8 +11,7 @@ export const signIn = {
   restoreTitle: 'Get your Premium back',
   restoreMessage: 'Sign in to the account that you subscribed with.',
   expiredTitle: 'Please sign in again',
-  expiredMessage:
-    'Your session has ended. Visits that haven’t synced are safe on this phone, and will sync when you sign in to the same account.',
+  expiredMessage: 'Your session has ended. Visits that haven’t synced are safe: use the same account to send them.',
   emailLabel: 'E-mail address',
   emailPlaceholder: 'name@example.com',
   emailHint: 'No password needed. New here? The same link creates your account.',

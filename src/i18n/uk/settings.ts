@@ -20,10 +20,9 @@ export const settings: UkrainianMessages<typeof english> = {
   discardNameMessage: 'Його ще не збережено.',
   discard: 'Відкинути',
 
-  subscription: 'Підписка',
-  renewsOn: 'Поновиться {{date}}',
   activeUntil: 'Діє до {{date}}',
-  premiumEnded: 'Ваш Premium закінчився',
+  premiumEnded: 'Закінчилася {{date}}',
+  paymentDue: 'Оновіть спосіб оплати до {{date}}',
 
   language: 'Мова',
   system: 'Як на телефоні',
@@ -39,7 +38,7 @@ export const settings: UkrainianMessages<typeof english> = {
   locationDenied: 'Заборонено',
   systemSettingsFailed: 'Щоб змінити це, відкрийте налаштування телефона й виберіть Vikha.',
 
-  noDownloads: 'Немає',
+  none: 'Немає',
   sync: 'Синхронізація',
   synced: 'Усе актуальне',
   syncPending: 'У черзі: {{value}}',
@@ -62,7 +61,7 @@ export const settings: UkrainianMessages<typeof english> = {
 
   deleteAccount: 'Видалити обліковий запис',
   deleteTitle: 'Видалення',
-  deleteHeading: 'Це не можна скасувати',
+  deleteHeading: 'Цю дію не можна скасувати',
   deleteMessage: 'Обліковий запис буде видалено одразу, і ви вийдете з нього на всіх пристроях.',
   deletedGroup: 'Що буде видалено',
   deletedVisits: 'Візити й нотатки',
@@ -72,8 +71,6 @@ export const settings: UkrainianMessages<typeof english> = {
   cancelSubscriptionTitle: 'Скасуйте Premium окремо',
   cancelSubscriptionMessage:
     'Видалення облікового запису не скасовує підписки. Якщо вона у вас є, скасуйте її в {{store}}, інакше кошти списуватимуться й далі.',
-  appStore: 'App Store',
-  googlePlay: 'Google Play',
   deleteForever: 'Видалити назавжди',
   deleteConfirmTitle: 'Видалити обліковий запис?',
   deleteConfirmMessage: 'Ваші візити, нотатки, фото та збережені місця зникнуть назавжди.',
@@ -103,6 +100,8 @@ export const settings: UkrainianMessages<typeof english> = {
   commonsCredit: 'Фото. Біля кожного вказано автора й ліцензію',
   naturalEarthCredit: 'Обриси суходолу й водойм · Суспільне надбання',
   fontCredit: 'Шрифт · SIL Open Font License 1.1',
-  privacy: 'Конфіденційність',
+  privacy: 'Політика конфіденційності',
+  privacyLink: 'Конфіденційність',
   terms: 'Умови користування',
+  termsLink: 'Умови',
 };

@@ -2,6 +2,7 @@ import type { signIn as english } from '../en/sign-in';
 import type { UkrainianMessages } from '../ukrainian-messages';
 
 export const signIn: UkrainianMessages<typeof english> = {
+  title: 'Вхід',
   defaultTitle: 'Заведіть паспорт',
   defaultMessage: 'Зберігайте місця, додавайте візити й збирайте штампи на всіх своїх пристроях.',
   saveTitle: 'Збережіть для поїздки',
@@ -14,10 +15,10 @@ export const signIn: UkrainianMessages<typeof english> = {
   restoreMessage: 'Увійдіть в обліковий запис, у якому ви оформили підписку.',
   expiredTitle: 'Увійдіть ще раз',
   expiredMessage:
-    'Ваш сеанс завершився. Несинхронізовані візити в безпеці на цьому телефоні й синхронізуються, щойно ви ввійдете в той самий обліковий запис.',
+    'Сеанс завершився. Ненадіслані візити збережено: увійдіть у той самий обліковий запис, щоб їх надіслати.',
   emailLabel: 'Електронна адреса',
   emailPlaceholder: 'name@example.com',
-  emailHint: 'Пароль не потрібен. Ви тут уперше? Це ж посилання створить обліковий запис.',
+  emailHint: 'Пароль не потрібен. Якщо ви тут уперше, ми створимо обліковий запис.',
   sendLink: 'Надіслати посилання',
   or: 'або',
   google: 'Продовжити з Google',
@@ -33,15 +34,16 @@ export const signIn: UkrainianMessages<typeof english> = {
   resendIn: 'Ще раз за {{seconds}} с',
   resent: 'Новий лист уже в дорозі.',
   changeAddress: 'Змінити адресу',
-  verifying: 'Входимо',
+  verifying: 'Виконуємо вхід',
   otherDeviceTitle: 'Це посилання для іншого пристрою',
   otherDeviceMessage: 'Введіть код із листа на пристрої, де ви почали вхід, або почніть заново тут.',
   linkInvalidTitle: 'Це посилання вже не діє',
   linkInvalidMessage: 'Посилання діє один раз, протягом 15 хвилин і лише на пристрої, де ви почали вхід.',
   googleDeniedTitle: 'Доступ не надано',
-  googleDeniedMessage: 'Vikha не отримала доступу до облікового запису Google. Спробуйте ще раз або ввійдіть поштою.',
+  googleDeniedMessage:
+    'Vikha не отримала доступу до облікового запису Google. Спробуйте ще раз або ввійдіть через пошту.',
   googleFailedTitle: 'Не вдалося ввійти через Google',
-  googleFailedMessage: 'Google зараз не може підтвердити вхід. Спробуйте ще раз або ввійдіть поштою.',
+  googleFailedMessage: 'Google зараз не може підтвердити вхід. Спробуйте ще раз або ввійдіть через пошту.',
   failedTitle: 'Не вдалося ввійти',
   backToSignIn: 'Повернутися до входу',
   signedIn: 'Ви ввійшли',

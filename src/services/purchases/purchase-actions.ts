@@ -21,6 +21,8 @@ async function runStoreRequest(request: StoreRequest, work: () => Promise<void>)
 /** Reports its progress and outcome through `usePurchaseStatus`. A cancelled purchase has no outcome. */
 export function purchasePlan(billing: Billing, userId: string, planId: string): Promise<void> {
   return runStoreRequest('purchase', async () => {
+    // An undelivered receipt may be an earlier payment that the entitlement does not show yet.
+    if (usePurchaseStatus.getState().hasUndeliveredReceipts) return;
     const result = await billing.purchase(planId);
     if (result.status === 'purchased') {
       clearPendingPurchase();
