@@ -4,6 +4,7 @@ use std::sync::Arc;
 use anyhow::Context;
 use clap::Parser;
 use tokio::net::TcpListener;
+use vikha_server::account::command::{AccountCommand, run_account_command};
 use vikha_server::auth::google_client::GoogleProvider;
 use vikha_server::config::Config;
 use vikha_server::content;
@@ -28,6 +29,13 @@ enum Command {
     /// Validate, publish and export the catalog
     #[command(subcommand)]
     Content(content::Command),
+    /// Delete an account
+    Account {
+        #[command(flatten)]
+        database: DatabaseConfig,
+        #[command(subcommand)]
+        command: AccountCommand,
+    },
     /// Grant or revoke Premium
     Entitlement {
         #[command(flatten)]
@@ -67,6 +75,9 @@ async fn main() -> anyhow::Result<()> {
         Command::Serve(args) => serve_api(*args).await?,
         Command::Migrate(database) => run_migrations(&connect_database(&database).await?).await?,
         Command::Content(command) => content::run_command(command).await?,
+        Command::Account { database, command } => {
+            println!("{}", run_account_command(&connect_database(&database).await?, command).await?);
+        }
         Command::Entitlement { database, command } => {
             println!("{}", run_entitlement_command(&connect_database(&database).await?, command).await?);
         }

@@ -1,5 +1,6 @@
 //! The signed-in user's account: profile, export and deletion.
 
+pub mod command;
 pub(crate) mod export;
 pub mod user;
 
@@ -9,13 +10,12 @@ use serde::{Deserialize, Deserializer};
 use utoipa::ToSchema;
 use utoipa_axum::routes;
 
-use self::user::{User, load_user, normalize_display_name};
+use self::user::{User, delete_user, load_user, normalize_display_name};
 use crate::auth::extract::CurrentUser;
 use crate::content::types::Language;
 use crate::error::ApiResult;
 use crate::http::extract::Json;
 use crate::http::router::ApiRouter;
-use crate::jobs::{Job, enqueue_job};
 use crate::state::AppState;
 
 pub fn build_routes() -> ApiRouter {
@@ -74,16 +74,6 @@ async fn update_user(
 /// A store subscription is not cancelled, and can afterwards be restored to another account.
 #[utoipa::path(delete, path = "/me", tag = "account", security(("session" = [])), responses((status = NO_CONTENT)))]
 async fn delete_account(State(state): State<AppState>, user: CurrentUser) -> ApiResult<StatusCode> {
-    let mut transaction = state.pool.begin().await?;
-    sqlx::query!(
-        "WITH account AS (DELETE FROM users WHERE id = $1 RETURNING email, google_subject)
-         DELETE FROM sign_in_requests AS request USING account
-         WHERE request.email = account.email OR request.google_subject = account.google_subject",
-        user.id,
-    )
-    .execute(&mut *transaction)
-    .await?;
-    enqueue_job(&mut transaction, Job::DeleteOrphanedPhotos).await?;
-    transaction.commit().await?;
+    delete_user(&state.pool, user.id).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -1,6 +1,6 @@
 use chrono::{DateTime, Utc};
 use serde::Serialize;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -8,6 +8,7 @@ use crate::config::Config;
 use crate::content::types::Language;
 use crate::entitlements::model::{Entitlement, load_entitlement};
 use crate::error::{ApiError, ApiResult};
+use crate::jobs::{Job, enqueue_job};
 use crate::sharing::ShareLink;
 
 const MAX_DISPLAY_NAME_LENGTH: usize = 50;
@@ -73,6 +74,21 @@ pub async fn load_user(connection: &mut PgConnection, config: &Config, user_id: 
         entitlement: load_entitlement(connection, user_id).await?,
         share_link: row.share_token.map(|token| ShareLink::new(config, token)),
     })
+}
+
+pub async fn delete_user(pool: &PgPool, user_id: Uuid) -> ApiResult<()> {
+    let mut transaction = pool.begin().await?;
+    sqlx::query!(
+        "WITH account AS (DELETE FROM users WHERE id = $1 RETURNING email, google_subject)
+         DELETE FROM sign_in_requests AS request USING account
+         WHERE request.email = account.email OR request.google_subject = account.google_subject",
+        user_id,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    enqueue_job(&mut transaction, Job::DeleteOrphanedPhotos).await?;
+    transaction.commit().await?;
+    Ok(())
 }
 
 /// Returns `None` for a blank name.

@@ -6,7 +6,7 @@ use sqlx::PgConnection;
 
 use super::document::{CollectionDocument, Place, Source};
 use super::problems::Problems;
-use super::schema::{collapse_whitespace, normalize_document};
+use super::schema::{normalize_document, normalize_text};
 use super::types::SourceKind;
 
 struct StoredSource {
@@ -41,7 +41,7 @@ async fn load_sources(connection: &mut PgConnection) -> sqlx::Result<HashMap<Str
     .await?;
     let mut sources_by_place_id: HashMap<_, Vec<_>> = HashMap::new();
     for row in rows {
-        let source = Source { kind: row.kind, citation: collapse_whitespace(&row.citation), url: row.url };
+        let source = Source { kind: row.kind, citation: normalize_text(&row.citation), url: row.url };
         let stored = StoredSource { bibliography_key: row.bibliography_key, source };
         sources_by_place_id.entry(row.place_id).or_default().push(stored);
     }

@@ -6,6 +6,7 @@ use std::sync::LazyLock;
 
 use schemars::generate::SchemaSettings;
 use serde_json::{Map, Value};
+use unicode_normalization::UnicodeNormalization;
 
 use super::document::CollectionDocument;
 use super::formats::find_format;
@@ -13,8 +14,6 @@ use super::problems::FileReporter;
 
 /// Seven decimal places of a degree are about 1 cm, and survive every conversion between text and `f64`.
 const DECIMAL_SCALE: f64 = 1e7;
-/// The combining breve and diaeresis. A decomposed й or ї looks right but does not match the typed letter.
-const DECOMPOSED_MARKS: [char; 2] = ['\u{306}', '\u{308}'];
 
 static INLINED_SCHEMA: LazyLock<Value> = LazyLock::new(|| {
     let settings = SchemaSettings::draft07().with(|settings| settings.inline_subschemas = true);
@@ -27,14 +26,15 @@ pub fn generate_json_schema() -> String {
     serde_json::to_string_pretty(&schema).expect("a schema has only string keys") + "\n"
 }
 
-/// Collapses whitespace, removes blank fields and converts scalars to the schema's types, reporting each violation.
+/// Normalizes texts, removes blank fields and converts scalars to the schema's types, reporting each violation.
 pub fn normalize_document(document: &mut Value, reporter: &mut FileReporter) {
     normalize_value(document, &INLINED_SCHEMA, "", reporter);
 }
 
-/// Every text is one paragraph, so line breaks and blank lines in a file carry no meaning.
-pub fn collapse_whitespace(text: &str) -> String {
-    text.split_whitespace().collect::<Vec<_>>().join(" ")
+/// Every text is one paragraph, so line breaks and blank lines in a file carry no meaning. Letters are composed (NFC),
+/// because a decomposed й or ї looks right but does not match the typed letter.
+pub fn normalize_text(text: &str) -> String {
+    text.split_whitespace().collect::<Vec<_>>().join(" ").nfc().collect()
 }
 
 fn normalize_value(value: &mut Value, schema: &Value, path: &str, reporter: &mut FileReporter) {
@@ -57,7 +57,7 @@ fn normalize_value(value: &mut Value, schema: &Value, path: &str, reporter: &mut
 /// Accepts an unquoted year as text, and a quoted number as a number.
 fn convert_scalar(value: &Value, expected_type: &str) -> Option<Value> {
     match (expected_type, value) {
-        ("string", Value::String(text)) => Some(collapse_whitespace(text).into()),
+        ("string", Value::String(text)) => Some(normalize_text(text).into()),
         ("string", Value::Number(number)) if !number.is_f64() => Some(number.to_string().into()),
         ("integer", Value::String(text)) => text.trim().parse::<i64>().ok().map(Value::from),
         ("number", _) => {
@@ -116,8 +116,6 @@ fn check_string(text: &str, schema: &Value, path: &str, reporter: &mut FileRepor
     let is_corrupt = |character: &char| character.is_control() || *character == char::REPLACEMENT_CHARACTER;
     if let Some(character) = text.chars().find(is_corrupt) {
         reporter.add_error(path, format!("contains the unprintable character U+{:04X}", u32::from(character)));
-    } else if text.contains(DECOMPOSED_MARKS) {
-        reporter.add_error(path, "contains a decomposed letter (Unicode NFD), such as й or ї; convert the text to NFC");
     } else if !variants.is_empty() && !variants.contains(&text) {
         reporter.add_error(path, format!("{text:?} is not one of {}", variants.join(", ")));
     } else if let Some(format) = format.filter(|format| !(format.is_match)(text)) {

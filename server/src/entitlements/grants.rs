@@ -1,9 +1,10 @@
 //! `vikha-server entitlement`: Premium for support cases and promotions, independent of any store.
 
-use anyhow::{Context, ensure};
+use anyhow::ensure;
 use chrono::{TimeDelta, Utc};
 use sqlx::PgPool;
-use uuid::Uuid;
+
+use crate::account::command::find_user_id;
 
 #[derive(clap::Subcommand)]
 pub enum EntitlementCommand {
@@ -49,12 +50,4 @@ pub async fn run_entitlement_command(pool: &PgPool, command: EntitlementCommand)
             Ok(format!("Revoked the grant of {account}"))
         }
     }
-}
-
-async fn find_user_id(pool: &PgPool, account: &str) -> anyhow::Result<Uuid> {
-    let account = account.trim().to_lowercase();
-    sqlx::query_scalar!("SELECT id FROM users WHERE email = $1 OR id = $2", account, account.parse::<Uuid>().ok())
-        .fetch_optional(pool)
-        .await?
-        .with_context(|| format!("no account has the e-mail address or id {account}"))
 }

@@ -1,8 +1,13 @@
 use serde_json::json;
+use vikha_server::account::command::{AccountCommand, run_account_command};
 
 use crate::support::client::assert_fields;
 use crate::support::wait_until;
 use crate::test_app::{TestApp, USER_EMAIL};
+
+async fn run_delete_command(app: &TestApp, email: &str) -> anyhow::Result<String> {
+    run_account_command(&app.state.pool, AccountCommand::Delete { email: email.to_owned() }).await
+}
 
 #[tokio::test]
 async fn update_changes_only_the_sent_fields() {
@@ -65,6 +70,24 @@ async fn deletion_removes_only_that_accounts_photos() {
     wait_until(async || app.query_strings("SELECT object_key FROM orphaned_photos").await.is_empty()).await;
     assert_eq!(app.count_photo_objects().await, 1);
     app.guest.get(&other_user.get_photo_url(&other_visit).await).await.expect_status(200);
+}
+
+#[tokio::test]
+async fn delete_command_removes_only_the_named_account_and_its_photos() {
+    let (app, user) = TestApp::start_with_user().await;
+    app.sign_in("other@example.com").await;
+    user.create_visit_with_photo(json!({})).await;
+
+    run_delete_command(&app, &format!(" {} ", USER_EMAIL.to_uppercase())).await.unwrap();
+    assert_eq!(app.query_strings("SELECT email FROM users").await, ["other@example.com"]);
+    wait_until(async || app.count_photo_objects().await == 0).await;
+}
+
+#[tokio::test]
+async fn delete_command_rejects_an_unknown_address() {
+    let app = TestApp::start().await;
+    let error = run_delete_command(&app, "nobody@example.com").await.unwrap_err();
+    assert!(error.to_string().contains("no account has the e-mail address"), "{error}");
 }
 
 #[tokio::test]

@@ -29,7 +29,7 @@ places:
     lat: 59.3075
     lng: 10.4469
     role: { en: A burial, uk: Поховання }
-    lookFor: { en: The mound, uk: Курган }
+    lookFor: { en: The mound, uk: Курган і його околиці }
     sources:
       - { kind: secondary, citation: Article, url: 'https://example.com' }
       - { kind: archaeological, citation: Report }
@@ -52,6 +52,7 @@ async fn equivalent_files_publish_the_same_content() {
         ("blank lines", CLEAN_FILE.replace('\n', "\n\n")),
         ("trailing spaces", CLEAN_FILE.replace('\n', "  \n")),
         ("no-break spaces", CLEAN_FILE.replace(' ', "\u{a0}")),
+        ("decomposed letters", CLEAN_FILE.replace('й', "и\u{306}")),
         ("unquoted year and country", CLEAN_FILE.replace('\'', "")),
         ("quoted numbers", CLEAN_FILE.replace("59.3075", "'59.3075'").replace("225", "'225'")),
     ] {

@@ -34,6 +34,16 @@ async fn grant_and_revoke_take_effect_on_a_running_server() {
 }
 
 #[tokio::test]
+async fn account_delete_takes_effect_on_a_running_server() {
+    let deployment = Deployment::create().await;
+    let instance = deployment.start_instance().await;
+    let user = deployment.sign_in(&instance).await;
+
+    run_command(&mut deployment.build_command(&["account", "delete", "--email", USER_EMAIL]));
+    user.get("/me").await.expect_problem(401, "unauthorized");
+}
+
+#[tokio::test]
 async fn serve_refuses_an_unmigrated_database() {
     let deployment = Deployment::create_unmigrated().await;
     assert_fails_with(&mut deployment.build_command(&["serve"]), "run `vikha-server migrate`");
