@@ -20,19 +20,10 @@ pub struct CurrentUser {
 
 impl CurrentUser {
     pub async fn from_session(state: &AppState, session_id: Uuid) -> ApiResult<Self> {
-        sqlx::query_as!(
-            CurrentUser,
-            r#"SELECT users.id, sessions.id AS session_id, sync_version,
-                   EXISTS (
-                       SELECT FROM entitlements WHERE user_id = users.id AND grants_premium(entitlements)
-                   ) AS "has_premium!"
-               FROM sessions JOIN users ON users.id = sessions.user_id
-               WHERE sessions.id = $1 AND sessions.expires_at > now()"#,
-            session_id,
-        )
-        .fetch_optional(&state.pool)
-        .await?
-        .ok_or_else(ApiError::unauthorized)
+        sqlx::query_file_as!(CurrentUser, "src/auth/current_user.sql", session_id)
+            .fetch_optional(&state.pool)
+            .await?
+            .ok_or_else(ApiError::unauthorized)
     }
 }
 

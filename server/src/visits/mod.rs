@@ -100,16 +100,9 @@ pub async fn insert_visit(
 ) -> ApiResult<VisitRow> {
     let visit_date = validate_date(visit.visit_date, visit.date_precision, Utc::now())?;
     let note = validate_note(visit.note.as_deref())?;
-    sqlx::query_as!(
+    sqlx::query_file_as!(
         VisitRow,
-        "WITH account AS (
-             UPDATE users SET sync_version = sync_version + 1, visit_count = visit_count + 1 WHERE id = $1
-             RETURNING sync_version
-         )
-         INSERT INTO visits
-             (user_id, id, version, place_id, visit_date, date_precision, note, verified_by_location, idempotency_key)
-         SELECT $1, $2, sync_version, $3, $4, $5, $6, $7, $8 FROM account
-         RETURNING *",
+        "src/visits/insert_visit.sql",
         user_id,
         visit.id,
         visit.place_id,

@@ -1,0 +1,4 @@
+SELECT users.id, sessions.id AS session_id, sync_version,
+    EXISTS (SELECT FROM entitlements WHERE user_id = users.id AND grants_premium(entitlements)) AS "has_premium!"
+FROM sessions JOIN users ON users.id = sessions.user_id
+WHERE sessions.id = $1 AND sessions.expires_at > now()
