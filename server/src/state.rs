@@ -11,6 +11,7 @@ use tokio_util::sync::CancellationToken;
 use crate::account::export::{EXPORT_QUEUE_TIMEOUT, MAX_PARALLEL_EXPORTS};
 use crate::auth::google_client::{GoogleClient, GoogleProvider};
 use crate::auth::session::SessionKeys;
+use crate::catalog::images::ImageCache;
 use crate::catalog::load::load_snapshot;
 use crate::catalog::snapshot::Snapshot;
 use crate::concurrency_limit::ConcurrencyLimit;
@@ -43,6 +44,7 @@ pub struct App {
     pub(crate) mailer: Arc<dyn Mailer>,
     pub(crate) receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub(crate) google: Option<GoogleClient>,
+    pub(crate) image_cache: ImageCache,
     pub(crate) event_hub: EventHub,
     pub(crate) request_limiter: DefaultKeyedRateLimiter<IpAddr>,
     pub(crate) upload_limit: ConcurrencyLimit,
@@ -57,6 +59,7 @@ impl App {
             session_keys: SessionKeys::new(&config.session_secret)?,
             shutdown: CancellationToken::new(),
             google: services.google.map(|provider| GoogleClient::new(provider, callback_url)).transpose()?,
+            image_cache: ImageCache::new(),
             event_hub: EventHub::default(),
             request_limiter: RateLimiter::keyed(Quota::per_minute(config.client_requests_per_minute)),
             upload_limit: ConcurrencyLimit::new(MAX_PARALLEL_UPLOADS, UPLOAD_QUEUE_TIMEOUT),

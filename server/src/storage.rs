@@ -7,7 +7,6 @@ use aws_sdk_s3::config::retry::RetryConfig;
 use aws_sdk_s3::config::timeout::TimeoutConfig;
 use aws_sdk_s3::config::{Credentials, Region, RequestChecksumCalculation, ResponseChecksumValidation};
 use aws_sdk_s3::presigning::PresigningConfig;
-use aws_sdk_s3::primitives::ByteStream;
 use bytes::Bytes;
 use url::Url;
 
@@ -87,12 +86,6 @@ pub struct StorageError {
     source: Box<dyn std::error::Error + Send + Sync>,
 }
 
-pub struct StoredObject {
-    pub byte_size: Option<i64>,
-    /// For a response, use `axum::body::Body::new(body.into_inner())`.
-    pub body: ByteStream,
-}
-
 #[derive(Clone)]
 pub struct Bucket {
     name: String,
@@ -109,12 +102,14 @@ impl Bucket {
     }
 
     /// Returns `None` when no object has `key`.
-    pub async fn get_object(&self, key: &str) -> Result<Option<StoredObject>, StorageError> {
-        match self.client.get_object().bucket(&self.name).key(key).send().await {
-            Ok(output) => Ok(Some(StoredObject { byte_size: output.content_length, body: output.body })),
-            Err(error) if error.as_service_error().is_some_and(|error| error.is_no_such_key()) => Ok(None),
-            Err(error) => Err(self.wrap_error("GetObject", error)),
-        }
+    pub async fn get_object(&self, key: &str) -> Result<Option<Bytes>, StorageError> {
+        let output = match self.client.get_object().bucket(&self.name).key(key).send().await {
+            Ok(output) => output,
+            Err(error) if error.as_service_error().is_some_and(|error| error.is_no_such_key()) => return Ok(None),
+            Err(error) => return Err(self.wrap_error("GetObject", error)),
+        };
+        let body = output.body.collect().await.map_err(|error| self.wrap_error("GetObject", error))?;
+        Ok(Some(body.into_bytes()))
     }
 
     pub async fn has_object(&self, key: &str) -> Result<bool, StorageError> {

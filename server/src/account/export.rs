@@ -143,8 +143,7 @@ async fn write_archive(writer: DuplexStream, contents: ArchiveContents, bucket: 
     }
     for (photo_key, object_key) in contents.photos {
         // The object is missing if the user has removed the photo since the export began.
-        if let Some(object) = bucket.get_object(&object_key).await? {
-            let jpeg = object.body.collect().await?.into_bytes();
+        if let Some(jpeg) = bucket.get_object(&object_key).await? {
             archive.write_entry_whole(build_entry(&format!("photos/{photo_key}.jpg")), &jpeg).await?;
         }
     }

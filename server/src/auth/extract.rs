@@ -45,6 +45,7 @@ impl OptionalFromRequestParts<AppState> for CurrentUser {
         if !parts.headers.contains_key(header::AUTHORIZATION) {
             return Ok(None);
         }
-        <Self as FromRequestParts<AppState>>::from_request_parts(parts, state).await.map(Some)
+        // Boxed, so that a guest's request does not allocate and copy the query's large future.
+        Box::pin(<Self as FromRequestParts<AppState>>::from_request_parts(parts, state)).await.map(Some)
     }
 }

@@ -7,6 +7,10 @@ use brotli::enc::BrotliEncoderParams;
 use flate2::Compression;
 use flate2::write::GzEncoder;
 
+/// Below this, Brotli switches to a different match finder.
+const MIN_WINDOW_BITS: u32 = 17;
+const MAX_WINDOW_BITS: u32 = 22;
+
 #[derive(Clone, Copy, Default)]
 pub enum BrotliQuality {
     #[default]
@@ -61,8 +65,14 @@ impl Encoding {
                 encoder.finish()
             }
             Self::Brotli => {
-                let parameters =
-                    BrotliEncoderParams { quality: brotli_quality as i32, size_hint: body.len(), ..Default::default() };
+                // The compressor's memory grows with the window, and a window beyond the body's length gains nothing.
+                let window_bits = body.len().next_power_of_two().ilog2().clamp(MIN_WINDOW_BITS, MAX_WINDOW_BITS);
+                let parameters = BrotliEncoderParams {
+                    quality: brotli_quality as i32,
+                    size_hint: body.len(),
+                    lgwin: window_bits as i32,
+                    ..Default::default()
+                };
                 let mut output = Vec::new();
                 brotli::BrotliCompress(&mut body.as_slice(), &mut output, &parameters)?;
                 Ok(output)

@@ -1,9 +1,11 @@
-//! Content images, streamed from object storage after the same access check as their place.
+//! Content images, served from object storage after the same access check as their place.
 
-use axum::body::Body;
 use axum::extract::State;
 use axum::http::{StatusCode, header};
 use axum::response::{IntoResponse, Response};
+use bytes::Bytes;
+use quick_cache::Weighter;
+use quick_cache::sync::Cache;
 
 use super::access::Access;
 use super::response_cache::Negotiation;
@@ -12,6 +14,38 @@ use crate::error::{ApiError, ApiResult, ProblemCode};
 use crate::http::extract::Path;
 use crate::http::openapi::Binary;
 use crate::state::AppState;
+use crate::storage::Bucket;
+
+const CACHE_CAPACITY_BYTES: u64 = 16 * 1024 * 1024;
+const ESTIMATED_CACHED_IMAGE_COUNT: usize = 256;
+
+/// The most requested images by hash. A hash identifies its content, so no entry becomes stale.
+pub struct ImageCache(Cache<String, Bytes, ByteSizeWeighter>);
+
+#[derive(Clone)]
+struct ByteSizeWeighter;
+
+impl Weighter<String, Bytes> for ByteSizeWeighter {
+    fn weight(&self, _: &String, jpeg: &Bytes) -> u64 {
+        jpeg.len() as u64
+    }
+}
+
+impl ImageCache {
+    pub fn new() -> Self {
+        Self(Cache::with_weighter(ESTIMATED_CACHED_IMAGE_COUNT, CACHE_CAPACITY_BYTES, ByteSizeWeighter))
+    }
+
+    async fn load_image(&self, bucket: &Bucket, hash: String) -> ApiResult<Bytes> {
+        if let Some(jpeg) = self.0.get(&hash) {
+            return Ok(jpeg);
+        }
+        let jpeg = bucket.get_object(&hash).await?.ok_or_else(|| ApiError::not_found("image"))?;
+        // Copied, because `jpeg` can be a slice of a much larger receive buffer.
+        self.0.insert(hash, Bytes::copy_from_slice(&jpeg));
+        Ok(jpeg)
+    }
+}
 
 /// Get a content image or thumbnail by its hash.
 #[utoipa::path(
@@ -38,8 +72,6 @@ pub async fn get_image(
         return Ok((StatusCode::NOT_MODIFIED, cache_headers).into_response());
     }
 
-    let object = state.storage.content.get_object(&hash).await?.ok_or_else(|| ApiError::not_found("image"))?;
-    let content_length = object.byte_size.map(|byte_size| [(header::CONTENT_LENGTH, byte_size)]);
-    let content_type = [(header::CONTENT_TYPE, "image/jpeg")];
-    Ok((cache_headers, content_type, content_length, Body::new(object.body.into_inner())).into_response())
+    let jpeg = state.image_cache.load_image(&state.storage.content, hash).await?;
+    Ok((cache_headers, [(header::CONTENT_TYPE, "image/jpeg")], jpeg).into_response())
 }

@@ -2,7 +2,7 @@
 
 pub mod access;
 mod encoding;
-mod images;
+pub(crate) mod images;
 pub mod load;
 pub mod model;
 pub mod nearby;
@@ -36,9 +36,11 @@ pub fn build_routes() -> ApiRouter {
     responses((status = OK, body = Catalog), (status = NOT_MODIFIED)),
 )]
 async fn get_catalog(State(state): State<AppState>, access: Access, negotiation: Negotiation) -> ApiResult<Response> {
-    let snapshot = state.snapshot.load_full();
-    let source = snapshot.clone();
-    snapshot.catalog_responses.get_response(access, negotiation, move || source.build_catalog(access)).await
+    let snapshot = state.snapshot.load();
+    snapshot
+        .catalog_responses
+        .get_response(&snapshot, access, negotiation, move |source| source.build_catalog(access))
+        .await
 }
 
 /// Get a collection with its chapters and all its places.
@@ -52,10 +54,13 @@ async fn get_collection(
     negotiation: Negotiation,
     Path(id): Path<String>,
 ) -> ApiResult<Response> {
-    let snapshot = state.snapshot.load_full();
+    let snapshot = state.snapshot.load();
     let entry = snapshot.collection_entries.get(&id).ok_or_else(|| ApiError::not_found("collection"))?;
-    let (source, index) = (snapshot.clone(), entry.index);
-    entry.responses.get_response(access, negotiation, move || source.build_collection(index, access)).await
+    let index = entry.index;
+    entry
+        .responses
+        .get_response(&snapshot, access, negotiation, move |source| source.build_collection(index, access))
+        .await
 }
 
 /// Get a place with its texts, sources and images.
@@ -69,8 +74,11 @@ async fn get_place(
     negotiation: Negotiation,
     Path(id): Path<String>,
 ) -> ApiResult<Response> {
-    let snapshot = state.snapshot.load_full();
+    let snapshot = state.snapshot.load();
     let entry = snapshot.place_entries.get(&id).ok_or_else(|| ApiError::not_found("place"))?;
-    let (source, index) = (snapshot.clone(), entry.index);
-    entry.responses.get_response(access, negotiation, move || source.places[index].restrict_to(access)).await
+    let index = entry.index;
+    entry
+        .responses
+        .get_response(&snapshot, access, negotiation, move |source| source.places[index].restrict_to(access))
+        .await
 }

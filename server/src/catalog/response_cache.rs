@@ -2,24 +2,28 @@
 //! ready at once and holds only the bodies that clients ask for.
 
 use std::convert::Infallible;
+use std::sync::Arc;
 
 use axum::body::Body;
 use axum::extract::FromRequestParts;
 use axum::http::request::Parts;
-use axum::http::{HeaderValue, StatusCode, header};
-use axum::response::{IntoResponse, Response};
+use axum::http::{HeaderMap, HeaderValue, StatusCode, header};
+use axum::response::Response;
 use bytes::Bytes;
 use serde::Serialize;
-use tokio::sync::{OnceCell, Semaphore};
+use tokio::sync::OnceCell;
 
 use super::access::Access;
 use super::encoding::{BrotliQuality, Encoding};
-use crate::blocking::run_blocking;
+use super::snapshot::Snapshot;
+use crate::blocking::BlockingPool;
 use crate::content::hash::compute_hash;
 use crate::error::{ApiError, ApiResult};
 
 /// Bounds the compressors' memory when many bodies are requested right after a reload.
-static BUILD_PERMITS: Semaphore = Semaphore::const_new(2);
+static COMPRESSION_POOL: BlockingPool = BlockingPool::new();
+/// Includes those that the middleware and axum add, so that the header map never grows.
+const RESPONSE_HEADER_COUNT: usize = 7;
 
 /// The request headers that select a representation.
 pub struct Negotiation {
@@ -58,6 +62,26 @@ impl Representation {
         let etag = format!("W/\"{hash}\"").parse()?;
         Ok(Self { hash, etag, body: encoding.encode_body(json, quality)?.into_boxed_slice().into() })
     }
+
+    fn build_response(&self, negotiation: &Negotiation, cache_control: HeaderValue) -> Response {
+        let mut headers = HeaderMap::with_capacity(RESPONSE_HEADER_COUNT);
+        headers.insert(header::ETAG, self.etag.clone());
+        headers.insert(header::CACHE_CONTROL, cache_control);
+        headers.insert(header::VARY, const { HeaderValue::from_static("accept-encoding, authorization") });
+
+        let mut response = Response::new(Body::empty());
+        if negotiation.matches_hash(&self.hash) {
+            *response.status_mut() = StatusCode::NOT_MODIFIED;
+        } else {
+            *response.body_mut() = self.body.clone().into();
+            headers.insert(header::CONTENT_TYPE, const { HeaderValue::from_static("application/json") });
+            if let Some(content_encoding) = negotiation.encoding.to_header_value() {
+                headers.insert(header::CONTENT_ENCODING, content_encoding);
+            }
+        }
+        *response.headers_mut() = headers;
+        response
+    }
 }
 
 /// The bodies of one resource, by access level and coding.
@@ -76,43 +100,22 @@ impl ResponseCache {
     /// Calls `build_value` only if the body for `access` in the negotiated coding is not cached yet.
     pub async fn get_response<T: Serialize>(
         &self,
+        snapshot: &Arc<Snapshot>,
         access: Access,
         negotiation: Negotiation,
-        build_value: impl FnOnce() -> T + Send + 'static,
+        build_value: impl FnOnce(&Snapshot) -> T + Send + 'static,
     ) -> ApiResult<Response> {
         let (encoding, quality) = (negotiation.encoding, self.brotli_quality);
         let (cells, cache_control) = match access {
             Access::Free => (&self.free, const { HeaderValue::from_static("no-cache") }),
             Access::Premium => (&self.premium, const { HeaderValue::from_static("private, no-cache") }),
         };
-        let representation = cells[encoding as usize]
-            .get_or_try_init(|| async move {
-                let result =
-                    run_blocking(&BUILD_PERMITS, move || Representation::new(&build_value(), encoding, quality))
-                        .await?;
-                result.map(Box::new).map_err(ApiError::internal)
-            })
-            .await?;
-
-        let mut response = if negotiation.matches_hash(&representation.hash) {
-            StatusCode::NOT_MODIFIED.into_response()
-        } else {
-            build_json_response(representation.body.clone(), encoding)
+        let build_representation = || {
+            let snapshot = snapshot.clone();
+            let task = move || Representation::new(&build_value(&snapshot), encoding, quality).map(Box::new);
+            async move { COMPRESSION_POOL.run_task(task).await?.map_err(ApiError::internal) }
         };
-        let headers = response.headers_mut();
-        headers.insert(header::ETAG, representation.etag.clone());
-        headers.insert(header::CACHE_CONTROL, cache_control);
-        headers.insert(header::VARY, const { HeaderValue::from_static("accept-encoding, authorization") });
-        Ok(response)
+        let representation = cells[encoding as usize].get_or_try_init(build_representation).await?;
+        Ok(representation.build_response(&negotiation, cache_control))
     }
-}
-
-fn build_json_response(body: Bytes, encoding: Encoding) -> Response {
-    let mut response = Response::new(Body::from(body));
-    let headers = response.headers_mut();
-    headers.insert(header::CONTENT_TYPE, const { HeaderValue::from_static("application/json") });
-    if let Some(content_encoding) = encoding.to_header_value() {
-        headers.insert(header::CONTENT_ENCODING, content_encoding);
-    }
-    response
 }

@@ -1,13 +1,12 @@
 //! Reads an uploaded photo, and rewrites it so that only its pixels are stored.
 
-use axum::extract::multipart::MultipartError;
+use axum::extract::multipart::{Field, MultipartError};
 use axum::extract::{DefaultBodyLimit, FromRequest, Multipart, Request};
 use axum::http::StatusCode;
 use bytes::Bytes;
 use image::{ImageError, ImageFormat};
-use tokio::sync::Semaphore;
 
-use crate::blocking::run_blocking;
+use crate::blocking::BlockingPool;
 use crate::content::image_codec::{decode_upright_image, encode_jpeg};
 use crate::error::{ApiError, ApiResult, ProblemCode};
 
@@ -18,24 +17,33 @@ const MAX_EDGE_PIXELS: u32 = 2048;
 const JPEG_QUALITIES: [u8; 3] = [85, 60, 30];
 
 /// A decoded photo takes up to 12 MB, and twice that while it is rotated.
-static DECODING_PERMITS: Semaphore = Semaphore::const_new(2);
+static DECODING_POOL: BlockingPool = BlockingPool::new();
 
 /// Returns the multipart field `photo` as an upright JPEG without metadata.
 pub async fn receive_photo(request: Request) -> ApiResult<Bytes> {
     let upload = read_photo_field(request).await?;
-    run_blocking(&DECODING_PERMITS, move || reencode_jpeg(&upload)).await?
+    DECODING_POOL.run_task(move || reencode_jpeg(&upload)).await?
 }
 
-async fn read_photo_field(mut request: Request) -> ApiResult<Bytes> {
+async fn read_photo_field(mut request: Request) -> ApiResult<Vec<u8>> {
     DefaultBodyLimit::max(MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES).apply(&mut request);
     let mut multipart =
         Multipart::from_request(request, &()).await.map_err(|error| ApiError::invalid_request(error.body_text()))?;
     while let Some(field) = multipart.next_field().await.map_err(convert_multipart_error)? {
         if field.name() == Some("photo") {
-            return field.bytes().await.map_err(convert_multipart_error);
+            return read_field(field).await.map_err(convert_multipart_error);
         }
     }
     Err(ApiError::invalid_request("multipart field photo is missing"))
+}
+
+/// Allocates once. The growing buffer of `Field::bytes` fragments the heap under parallel uploads.
+async fn read_field(mut field: Field<'_>) -> Result<Vec<u8>, MultipartError> {
+    let mut bytes = Vec::with_capacity(MAX_PHOTO_BYTES);
+    while let Some(chunk) = field.chunk().await? {
+        bytes.extend_from_slice(&chunk);
+    }
+    Ok(bytes)
 }
 
 fn reencode_jpeg(upload: &[u8]) -> ApiResult<Bytes> {

@@ -133,3 +133,14 @@ async fn free_image_is_a_publicly_cacheable_jpeg() {
     assert!(response.get_header("cache-control").starts_with("public"));
     assert_eq!(image::load_from_memory(&response.body).unwrap().width(), place["images"][0]["width"]);
 }
+
+#[tokio::test]
+async fn repeated_image_request_needs_no_storage() {
+    let app = TestApp::start().await;
+    app.publish_images().await;
+    let path = format!("/images/{}", get_string(&app.guest.get_json("/places/forum").await["images"][0], "hash"));
+    let first_response = app.guest.get(&path).await.expect_status(200);
+
+    app.backend.storage_outage.start();
+    assert_eq!(app.guest.get(&path).await.expect_status(200).body, first_response.body);
+}

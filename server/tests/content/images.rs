@@ -36,7 +36,7 @@ async fn find_served_image(workspace: &Workspace) -> Option<ServedImage> {
 }
 
 async fn read_jpeg_dimensions(workspace: &Workspace, key: &str) -> (u32, u32) {
-    let bytes = workspace.bucket.get_object(key).await.unwrap().unwrap().body.collect().await.unwrap().to_vec();
+    let bytes = workspace.bucket.get_object(key).await.unwrap().unwrap();
     image::load_from_memory_with_format(&bytes, ImageFormat::Jpeg).unwrap().dimensions()
 }
 
