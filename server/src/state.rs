@@ -11,6 +11,7 @@ use tokio_util::sync::CancellationToken;
 use crate::account::export::{EXPORT_QUEUE_TIMEOUT, MAX_PARALLEL_EXPORTS};
 use crate::auth::google_client::{GoogleClient, GoogleProvider};
 use crate::auth::session::SessionKeys;
+use crate::auth::session_loader::SessionLoader;
 use crate::catalog::images::ImageCache;
 use crate::catalog::load::load_snapshot;
 use crate::catalog::snapshot::Snapshot;
@@ -39,6 +40,7 @@ pub struct App {
     pub storage: Storage,
     pub snapshot: ArcSwap<Snapshot>,
     pub session_keys: SessionKeys,
+    pub session_loader: SessionLoader,
     /// Cancelling it shuts the server down.
     pub shutdown: CancellationToken,
     pub(crate) mailer: Arc<dyn Mailer>,
@@ -57,6 +59,7 @@ impl App {
         Ok(Self {
             snapshot: ArcSwap::from_pointee(load_snapshot(&services.pool).await?),
             session_keys: SessionKeys::new(&config.session_secret)?,
+            session_loader: SessionLoader::new(services.pool.clone()),
             shutdown: CancellationToken::new(),
             google: services.google.map(|provider| GoogleClient::new(provider, callback_url)).transpose()?,
             image_cache: ImageCache::new(),

@@ -11,20 +11,12 @@ use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
 /// Carries what the most frequent requests need, so that authentication is their only query.
+#[derive(Clone)]
 pub struct CurrentUser {
     pub id: Uuid,
     pub session_id: Uuid,
     pub has_premium: bool,
     pub sync_version: i64,
-}
-
-impl CurrentUser {
-    pub async fn from_session(state: &AppState, session_id: Uuid) -> ApiResult<Self> {
-        sqlx::query_file_as!(CurrentUser, "src/auth/current_user.sql", session_id)
-            .fetch_optional(&state.pool)
-            .await?
-            .ok_or_else(ApiError::unauthorized)
-    }
 }
 
 impl FromRequestParts<AppState> for CurrentUser {
@@ -33,7 +25,7 @@ impl FromRequestParts<AppState> for CurrentUser {
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let bearer = parts.headers.typed_get::<Authorization<Bearer>>().ok_or_else(ApiError::unauthorized)?;
         let claims = state.session_keys.decode_token(bearer.token())?;
-        Self::from_session(state, claims.session_id).await
+        state.session_loader.load_user(claims.session_id).await
     }
 }
 
@@ -45,7 +37,6 @@ impl OptionalFromRequestParts<AppState> for CurrentUser {
         if !parts.headers.contains_key(header::AUTHORIZATION) {
             return Ok(None);
         }
-        // Boxed, so that a guest's request does not allocate and copy the query's large future.
-        Box::pin(<Self as FromRequestParts<AppState>>::from_request_parts(parts, state)).await.map(Some)
+        <Self as FromRequestParts<AppState>>::from_request_parts(parts, state).await.map(Some)
     }
 }

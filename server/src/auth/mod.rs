@@ -12,6 +12,7 @@ pub mod pkce;
 mod redemption;
 mod redirect;
 pub mod session;
+pub mod session_loader;
 
 use chrono::TimeDelta;
 use utoipa_axum::routes;

@@ -14,7 +14,6 @@ use tokio::sync::Semaphore;
 use tokio::time::{Instant, interval_at, timeout};
 
 use super::hub::Event;
-use crate::auth::extract::CurrentUser;
 use crate::error::{ApiError, ApiResult, ProblemCode};
 use crate::state::AppState;
 
@@ -95,7 +94,7 @@ async fn relay_events(state: &AppState, socket: &mut WebSocket) -> Result<Infall
     let claims = state.session_keys.decode_token(&token)?;
     // Subscribing comes first, so that a revocation right after the check is not missed.
     let mut receiver = state.event_hub.subscribe(claims.user_id).ok_or(CloseReason::TooManySockets)?;
-    CurrentUser::from_session(state, claims.session_id).await?;
+    state.session_loader.load_user(claims.session_id).await?;
     send_message(socket, build_message("ready")).await?;
 
     let mut ping_timer = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
@@ -105,7 +104,7 @@ async fn relay_events(state: &AppState, socket: &mut WebSocket) -> Result<Infall
             events = receiver.receive_events() => {
                 for event in events {
                     if event == Event::Sessions {
-                        CurrentUser::from_session(state, claims.session_id).await?;
+                        state.session_loader.load_user(claims.session_id).await?;
                     } else {
                         send_message(socket, build_message(event.as_str())).await?;
                     }

@@ -94,7 +94,10 @@ async fn shared_caches_may_not_store_a_subscribers_responses() {
 async fn premium_image_is_refused_to_someone_who_knows_its_hash() {
     let (app, user) = TestApp::start_with_user().await;
     app.publish_images().await;
-    let hash = get_premium_image_hash(&app.sign_in_persona("subscriber").await).await;
+    let subscriber = app.sign_in_persona("subscriber").await;
+    let hash = get_premium_image_hash(&subscriber).await;
+    // Puts the image in the server's cache.
+    subscriber.get(&format!("/images/{hash}")).await.expect_status(200);
 
     for client in [&app.guest, &user, &user.with_header("if-none-match", &format!("\"{hash}\""))] {
         client.get(&format!("/images/{hash}")).await.expect_problem(403, "premium_required");

@@ -1,6 +1,9 @@
 use chrono::{TimeDelta, Utc};
+use futures_util::future::join_all;
 use serde_json::json;
+use uuid::Uuid;
 use vikha_server::auth::session::{Claims, SessionKeys};
+use vikha_server::error::ProblemCode;
 
 use crate::support::client::{Client, get_string};
 use crate::test_app::{TestApp, USER_EMAIL};
@@ -62,4 +65,17 @@ async fn expired_token_of_a_live_session_is_refused() {
     let claims = Claims { expires_at: Utc::now() - TimeDelta::hours(1), ..decode_claims(&app, &user) };
     let token = app.state.session_keys.encode_token(&claims).unwrap();
     user.with_session(&token).get("/me").await.expect_problem(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn each_lookup_in_a_shared_query_gets_its_own_result() {
+    let (app, user) = TestApp::start_with_user().await;
+    let (first, second) = (decode_claims(&app, &user), decode_claims(&app, &app.sign_in("other@example.com").await));
+    let session_ids = [second.session_id, Uuid::new_v4(), first.session_id, second.session_id];
+
+    // The test's runtime has one thread, so all lookups are queued before the loader's task runs.
+    let results = join_all(session_ids.map(|session_id| app.state.session_loader.load_user(session_id))).await;
+    let user_ids = results.into_iter().map(|result| result.map(|user| user.id).map_err(|error| error.code()));
+    let expected = [Ok(second.user_id), Err(ProblemCode::Unauthorized), Ok(first.user_id), Ok(second.user_id)];
+    assert_eq!(Vec::from_iter(user_ids), expected);
 }
