@@ -6,6 +6,7 @@
 </ol>
 <h2>Without the app</h2>
 <p>Write to the address below from the e-mail address of your account, and ask us to delete it.</p>
+<p>If Settings shows no e-mail address, we cannot identify you by e-mail, so delete the account in the app.</p>
 <h2>What is deleted</h2>
 <p>
   Your account, visits, notes, saved places and public link are deleted at once, and you are signed out on every device.

@@ -7,7 +7,7 @@
   <li>Your e-mail address, your language and the display name that you choose.</li>
   <li>If you sign in with Google, the identifier of your Google account.</li>
   <li>Your saved places, and your visits with their dates, notes and photos.</li>
-  <li>Your subscription’s plan, status and expiry date. We never see your payment details.</li>
+  <li>Your subscription’s plan, status, expiry date and store identifier. We never see your payment details.</li>
   <li>Your sign-in sessions, and your public link if you create one.</li>
 </ul>
 <p>
@@ -23,7 +23,7 @@
 <h2>Notes and photos</h2>
 <p>
   No other user can see them. Photos are kept in private storage, without their location or camera details, and open
-  only through short-lived links issued to you.
+  only through short-lived links issued to you, or in your own export.
 </p>
 <h2>Your public link</h2>
 <p>
@@ -42,5 +42,7 @@
 <h2>Your choices</h2>
 <p>
   We keep your data until you delete it. In the app you can edit or delete any visit, export your visits, notes, saved
-  places and photos as one archive, and <a href="/account-deletion?lang=en">delete your account</a>.
+  places and photos as one archive, and <a href="/account-deletion?lang=en">delete your account</a>. A deleted
+  visit or saved place leaves a marker, so that your other devices remove it too, until you delete your account. A revoked
+  link is kept for 30 days, and backups keep copies until they expire.
 </p>
