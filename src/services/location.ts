@@ -2,8 +2,9 @@ import * as Location from 'expo-location';
 
 import { useLocation, type LocationFix } from '@/store/use-location';
 
+import { getRecentFix } from './recent-fix';
+
 const FIX_TIMEOUT_MS = 10_000;
-const RECENT_FIX_MAX_AGE_MS = 10 * 60_000;
 
 /** `blocked` means that only the system settings can grant the permission. */
 export type LocationPermission = 'granted' | 'undetermined' | 'denied' | 'blocked';
@@ -63,7 +64,6 @@ export async function locateDevice(): Promise<LocationResult> {
 /** Like `locateDevice`, but falls back to a recent fix when no new one arrives, as happens indoors. */
 export async function estimateDeviceLocation(): Promise<LocationResult> {
   const result = await locateDevice().catch((): LocationResult => ({ status: 'noFix' }));
-  const { fix } = useLocation.getState();
-  const canReuseFix = result.status === 'noFix' && fix !== null && Date.now() - fix.timestamp < RECENT_FIX_MAX_AGE_MS;
-  return canReuseFix ? { status: 'located', fix } : result;
+  const fix = getRecentFix();
+  return result.status === 'noFix' && fix ? { status: 'located', fix } : result;
 }

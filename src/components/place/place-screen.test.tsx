@@ -1,4 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { useLocation } from '@/store/use-location';
 
 import { buildCatalog, buildPlace, buildSubscriber, buildText } from '../../../test-support/builders';
 import { advanceTime, renderApp } from '../../../test-support/render-app';
@@ -49,6 +52,19 @@ test('locks cached premium text when the cached entitlement expires offline', as
 
   expect(screen.queryByText('The role of hagia-sophia.')).toBeNull();
   expect(screen.getByRole('button', { name: 'Unlock with Premium' })).toBeVisible();
+});
+
+test('drops the distance when the app resumes with an old fix', async () => {
+  await renderApp('/places/bayon');
+  act(() => useLocation.setState({ fix: { lat: 13.4125, lng: 103.86667, timestamp: Date.now() } }));
+  act(() => focusManager.setFocused(false));
+  expect(screen.getByText(/3.3 km away/)).toBeVisible();
+
+  jest.setSystemTime(Date.now() + 3_600_000);
+  act(() => focusManager.setFocused(true));
+  await advanceTime();
+
+  expect(screen.queryByText(/km away/)).toBeNull();
 });
 
 test('explains a retired place', async () => {
