@@ -13,5 +13,5 @@ test('with location denied, Nearby shows the map-point picker and no error', asy
   await expect(page.getByRole('status')).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Search here' }).click();
-  await expect(page.getByRole('link', { name: /\d\sk?m$/ }).first()).toBeVisible();
+  await expect(page.getByRole('link', { name: /\d\sk?m\b/ }).first()).toBeVisible();
 });

@@ -23,7 +23,7 @@ interface PictureRowProps {
 /** A link to a place or a collection, with its picture flush left. */
 export function PictureRow({ picture, title, meta, status, action, onPress }: PictureRowProps) {
   const { width, fontScale } = useWindowDimensions();
-  const pictureWidth = width / fontScale < 360 ? 80 : 116;
+  const pictureWidth = width / fontScale < 360 ? 80 : 112;
 
   return (
     <Card flexDirection="row" items="center">

@@ -8,6 +8,7 @@ import { XStack, YStack } from 'tamagui';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasCatalog } from '@/hooks/use-catalog';
 import { useIsDark } from '@/hooks/use-colors';
 import { useTravel } from '@/hooks/use-travel';
 import { countPendingChanges } from '@/services/sync/operations';
@@ -18,10 +19,11 @@ const BANNER_STYLE = { minH: 44, items: 'center', gap: 8, px: 14, py: 8, rounded
 function OfflineBanner() {
   const { t } = useTranslation();
   const isDark = useIsDark();
+  const hasCatalog = useHasCatalog();
   const { visitCount, saveCount } = countPendingChanges(useTravel((travel) => travel.operations));
   const color = isDark ? 'text' : 'background';
 
-  let detail = t('common.offlineHint');
+  let detail = hasCatalog ? t('common.offlineHint') : '';
   if (saveCount > 0) detail = t('common.pendingChanges', { count: visitCount + saveCount });
   else if (visitCount > 0) detail = t('common.pendingVisits', { count: visitCount });
 
