@@ -212,7 +212,7 @@ places:
     locality: { en: Bagan, uk: Баган }
     date: { en: c. 1170, uk: бл. 1170 }
     country: MM
-    kind: step-pyramid
+    kind: tower-temple
     backdrop: desert
     lat: 21.16199
     lng: 94.87295

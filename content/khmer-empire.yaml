@@ -210,7 +210,7 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Sambor_Prei_Kuk-nX-24.jpg?width=1280
   - id: preah-ko
     title: { en: Preah Ko, uk: Преа-Ко }
-    locality: { en: Roluos, uk: Ролуос }
+    locality: { en: 'Roluos, Siem Reap', uk: 'Ролуос, Сіємреап' }
     date: { en: '879', uk: '879' }
     country: KH
     kind: tower-temple
@@ -251,10 +251,10 @@ places:
     works: [glaize-1944, coedes-1968]
   - id: bakong
     title: { en: Bakong, uk: Баконг }
-    locality: { en: Roluos, uk: Ролуос }
+    locality: { en: 'Roluos, Siem Reap', uk: 'Ролуос, Сіємреап' }
     date: { en: '881', uk: '881' }
     country: KH
-    kind: step-pyramid
+    kind: tower-temple
     backdrop: forest
     lat: 13.33599
     lng: 103.97412
@@ -293,10 +293,10 @@ places:
     works: [glaize-1944, higham-2001]
   - id: phnom-bakheng
     title: { en: Phnom Bakheng, uk: Пном-Бакхенг }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: c. 900, uk: бл. 900 }
     country: KH
-    kind: step-pyramid
+    kind: tower-temple
     backdrop: hills
     lat: 13.42381
     lng: 103.85600
@@ -342,7 +342,7 @@ places:
     locality: { en: Preah Vihear Province, uk: провінція Преа-Віхеа }
     date: { en: 921–944, uk: 921–944 }
     country: KH
-    kind: step-pyramid
+    kind: tower-temple
     backdrop: forest
     lat: 13.78306
     lng: 104.53722
@@ -392,7 +392,7 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/04-Koh_Ker-nX-15.jpg?width=1280
   - id: pre-rup
     title: { en: Pre Rup, uk: Пре-Руп }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: '961', uk: '961' }
     country: KH
     kind: tower-temple
@@ -537,10 +537,10 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/03_Prasat_Preah_Vihear-nX-06478.jpg?width=1280
   - id: baphuon
     title: { en: Baphuon, uk: Бапуон }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: 11th century, uk: XI ст. }
     country: KH
-    kind: step-pyramid
+    kind: tower-temple
     backdrop: forest
     lat: 13.44377
     lng: 103.85617
@@ -598,7 +598,7 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/20191210_Baphuon_Temple_east_entrance-2.jpg?width=1280
   - id: west-mebon
     title: { en: West Mebon, uk: Західний Мебон }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: 11th century, uk: XI ст. }
     country: KH
     kind: jungle-ruins
@@ -689,7 +689,7 @@ places:
     works: [higham-2001, coe-2003]
   - id: angkor-wat
     title: { en: Angkor Wat, uk: Ангкор-Ват }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: c. 1113–1150, uk: бл. 1113–1150 }
     country: KH
     kind: tower-temple
@@ -787,7 +787,7 @@ places:
     works: [higham-2001]
   - id: ta-prohm
     title: { en: Ta Prohm, uk: Та-Пром }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: '1186', uk: '1186' }
     country: KH
     kind: jungle-ruins
@@ -840,7 +840,7 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/02f-Ta_Prohm_%28NgnL%29-06394.jpg?width=1280
   - id: preah-khan-angkor
     title: { en: Preah Khan, uk: Преа-Кхан }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: '1191', uk: '1191' }
     country: KH
     kind: jungle-ruins
@@ -919,7 +919,7 @@ places:
     works: [coe-2003, higham-2001]
   - id: bayon
     title: { en: Bayon, uk: Байон }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: c. 1200, uk: бл. 1200 }
     country: KH
     kind: tower-temple
@@ -972,7 +972,7 @@ places:
         downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Bayon_Temple_in_Angkor_%2852157290152%29.jpg?width=1280
   - id: terrace-of-the-leper-king
     title: { en: Terrace of the Leper King, uk: Тераса Прокаженого царя }
-    locality: { en: Angkor, uk: Ангкор }
+    locality: { en: 'Angkor, Siem Reap', uk: 'Ангкор, Сіємреап' }
     date: { en: 12th–13th centuries, uk: XII–XIII ст. }
     country: KH
     kind: jungle-ruins

@@ -53,3 +53,11 @@ test('finds a collection by its title in the other language', () => {
 
   expect(searchEntries(index.collections, 'візан')).toEqual([collection]);
 });
+
+test.each(['cambodia', 'siem reap'])('finds a collection by "%s", where one of its places is', (query) => {
+  const collection = buildCollection('khmer', [['bayon']]);
+  const places = [buildPlace('bayon', { locality: buildText('Siem Reap') })];
+  const index = buildCatalogSearchIndex(indexCatalog({ collections: [collection], places }), () => ['Cambodia']);
+
+  expect(searchEntries(index.collections, query)).toEqual([collection]);
+});

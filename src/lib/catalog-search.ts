@@ -1,4 +1,4 @@
-import type { CatalogIndex } from './catalog-index';
+import { findPlaces, listPlaceIds, type CatalogIndex } from './catalog-index';
 import { createSearchEntry, type SearchEntry } from './search';
 import type { CatalogCollection, CatalogPlace, LocalizedText } from './types';
 
@@ -18,19 +18,20 @@ export function buildCatalogSearchIndex(
 ): CatalogSearchIndex {
   const countryCodes = new Set(catalog.activePlaces.map((place) => place.country));
   const namesByCountry = new Map([...countryCodes].map((code) => [code, getCountryNames(code).join(' ')]));
+  const listLocationTerms = (place: CatalogPlace) => [
+    ...listTranslations(place.locality),
+    namesByCountry.get(place.country),
+  ];
   return {
     collections: catalog.collections.map((collection) =>
       createSearchEntry(collection, listTranslations(collection.title), [
         collection.id,
         ...listTranslations(collection.region),
+        ...new Set(findPlaces(catalog, listPlaceIds(collection)).flatMap(listLocationTerms)),
       ]),
     ),
     places: catalog.activePlaces.map((place) =>
-      createSearchEntry(place, listTranslations(place.title), [
-        place.id,
-        ...listTranslations(place.locality),
-        namesByCountry.get(place.country),
-      ]),
+      createSearchEntry(place, listTranslations(place.title), [place.id, ...listLocationTerms(place)]),
     ),
   };
 }
