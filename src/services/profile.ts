@@ -16,11 +16,22 @@ export async function updateProfile(changes: Partial<Pick<User, 'displayName' | 
   updateUser(await readBody(api.PATCH('/me', { body: changes })));
 }
 
-/** Sends queued changes, downloads the account's archive and opens the share sheet for it. */
-export async function exportAccount(services: Services, signal: AbortSignal): Promise<void> {
+/**
+ * Sends queued changes, downloads the account's archive and opens the share sheet for it. When changes or drafts remain
+ * only on this device, it goes on only if `confirmIncomplete` resolves to true.
+ */
+export async function exportAccount(
+  services: Services,
+  signal: AbortSignal,
+  confirmIncomplete: () => Promise<boolean>,
+): Promise<void> {
   await useAccount.getState().account?.requestSync();
   // A failed download names no cause, so this call reports a missing connection or an ended session first.
   await api.GET('/me');
+  const travel = useAccount.getState().account?.travel.getState();
+  const isIncomplete = travel && (travel.operations.length > 0 || travel.rejections.some(({ draft }) => draft));
+  if (isIncomplete && !(await confirmIncomplete())) return;
+
   await shareExport(services, {
     fileName: `vikha-${dayjs().format('YYYY-MM-DD')}.zip`,
     mimeType: 'application/zip',

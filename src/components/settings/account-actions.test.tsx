@@ -161,3 +161,15 @@ describe('deletion', () => {
     expect(readStoredTravel(user.id).visitById.size).toBe(0);
   });
 });
+
+test('exports nothing when the user declines an archive without the unsynced changes', async () => {
+  const user = buildUser();
+  const { services } = await renderApp('/settings', { user, api: { 'GET /me': () => user } });
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await enqueueSave();
+
+  await pressButton(/^Export my data/);
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+  expect(services.files.downloadFile).not.toHaveBeenCalled();
+});

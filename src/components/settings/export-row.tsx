@@ -17,7 +17,16 @@ export function ExportRow() {
   const services = useServices();
   const colors = useColors();
   const controller = useRef<AbortController>(null);
-  const { mutate, isPending } = useMutation({ mutationFn: (signal: AbortSignal) => exportAccount(services, signal) });
+  const confirmIncomplete = () =>
+    services.dialogs.requestConfirmation({
+      title: t('settings.exportIncompleteTitle'),
+      message: t('settings.exportIncompleteMessage'),
+      confirmLabel: t('settings.exportAnyway'),
+      cancelLabel: t('common.cancel'),
+    });
+  const { mutate, isPending } = useMutation({
+    mutationFn: (signal: AbortSignal) => exportAccount(services, signal, confirmIncomplete),
+  });
   // Signing out removes this row, and no archive may arrive after that.
   useEffect(() => () => controller.current?.abort(), []);
 

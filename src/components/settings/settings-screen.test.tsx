@@ -50,7 +50,7 @@ test('counts the changes that wait to sync', async () => {
 
   await act(async () => useAccount.getState().account.actions.setSaved('bayon', true));
 
-  expect(screen.getByText('Waiting: 1')).toBeVisible();
+  expect(screen.getByText('1 change waiting')).toBeVisible();
 });
 
 test('switches the language without waiting for the server', async () => {

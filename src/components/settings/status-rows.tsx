@@ -60,13 +60,15 @@ export function DownloadsRow() {
 export function SyncRow() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const hasPulled = useTravel((travel) => travel.hasPulled);
   const hasRejections = useTravel((travel) => travel.rejections.length > 0);
   const { visitCount, saveCount } = countPendingChanges(useTravel((travel) => travel.operations));
 
   function describeStatus() {
     if (hasRejections) return t('settings.syncRejected');
-    if (visitCount + saveCount > 0) return t('settings.syncPending', { value: visitCount + saveCount });
-    return t(isOffline ? 'common.offline' : 'settings.synced');
+    if (visitCount + saveCount > 0) return t('settings.syncPending', { count: visitCount + saveCount });
+    if (isOffline) return t('common.offline');
+    return t(hasPulled ? 'settings.synced' : 'common.loading');
   }
 
   return (

@@ -38,7 +38,6 @@ export const settings = {
   none: 'None',
   sync: 'Sync',
   synced: 'Up to date',
-  syncPending: 'Waiting: {{value}}',
   syncRejected: 'Needs attention',
   export: 'Export my data',
   exportHint: 'Visits, notes, photos and saved places',
@@ -97,4 +96,9 @@ export const settings = {
   privacyLink: 'Privacy',
   terms: 'Terms of use',
   termsLink: 'Terms',
+  exportIncompleteTitle: 'Some changes are only on this phone',
+  exportIncompleteMessage: 'The archive won’t include drafts, or visits and photos that haven’t synced yet.',
+  exportAnyway: 'Export anyway',
+  syncPending_one: '{{count}} change waiting',
+  syncPending_other: '{{count}} changes waiting',
 };
