@@ -81,3 +81,16 @@ test('celebrations', async ({ page, server, captureState }) => {
     await page.clock.fastForward(600_000);
   }
 });
+
+test('adding a visit from Passport', async ({ page, server, captureState }) => {
+  await openSignedIn(page, await server.createSession('traveller'), '/passport');
+  await page.getByRole('button', { name: 'Add a visit' }).click();
+  await captureState('add-visit');
+
+  await page.getByRole('searchbox').fill('siem reap');
+  await captureState('add-visit-matches');
+
+  await page.getByRole('button', { name: /^Bayon/ }).click();
+  await expect(page.getByText('Same date as the last visit')).toBeVisible();
+  await captureState('visit-same-date');
+});

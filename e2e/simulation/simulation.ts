@@ -98,14 +98,10 @@ export class Simulation {
   /** Delivers the request to the server, even long after its sender gave up, or else the reply to the device. */
   private async advanceExchange(exchange: Exchange): Promise<void> {
     const { label, request, response } = exchange;
-    const isUpload = request.headers.get('Content-Type')?.startsWith('multipart/');
     if (response) {
       this.trace.push(`${label}: reply delivered`);
       this.exchanges.delete(exchange);
       exchange.resolve(response);
-    } else if (isUpload && exchange.isAbandoned()) {
-      // The body of an upload ends with its connection.
-      this.exchanges.delete(exchange);
     } else {
       exchange.response = await sendRequest(request);
       this.trace.push(`${label}: handled with status ${exchange.response.status}`);

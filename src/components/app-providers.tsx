@@ -14,7 +14,6 @@ import { i18n, resolveLanguage } from '@/i18n/i18n';
 import { indexCatalog } from '@/lib/catalog-index';
 import { catalogQuery } from '@/services/content/content-queries';
 import { queryClient } from '@/services/query-client';
-import { trackFixExpiry } from '@/services/recent-fix';
 import type { Services } from '@/services/services';
 import { startApp, useAppStatus } from '@/services/start-app';
 import { usePreferences } from '@/store/use-preferences';
@@ -53,7 +52,6 @@ function PreferencesProvider({ children }: { children: ReactNode }) {
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const isStarted = useAppStatus((state) => state.isStarted);
   useLayoutEffect(() => startApp(services), [services]);
-  useEffect(() => trackFixExpiry(), []);
   if (!isStarted) return null;
 
   return (

@@ -105,3 +105,16 @@ export function hasDuplicateDate(visits: readonly LocalVisit[], fields: VisitFie
       id !== editedVisitId && visitDate === fields.visitDate && datePrecision === fields.datePrecision,
   );
 }
+
+/** How long after logging a past visit the user is probably still entering the same trip. */
+const PAST_TRIP_WINDOW_MS = 60 * 60_000;
+
+/** Finds the visit logged last, if it was logged within the hour before `now` and is dated before `today`. */
+export function findRecentPastVisit(visits: Iterable<LocalVisit>, today: string, now: number): LocalVisit | undefined {
+  let lastVisit: LocalVisit | undefined;
+  for (const visit of visits) {
+    if (!lastVisit || visit.createdAt > lastVisit.createdAt) lastVisit = visit;
+  }
+  if (!lastVisit || now - Date.parse(lastVisit.createdAt) > PAST_TRIP_WINDOW_MS) return undefined;
+  return lastVisit.visitDate < today ? lastVisit : undefined;
+}

@@ -7,6 +7,7 @@ import { trackOfflineContent } from './content/track-offline-content';
 import { trackPremiumAccess } from './premium-access';
 import { trackReceiptDelivery } from './purchases/receipt-delivery';
 import { trackStoreUpdates } from './purchases/store-updates';
+import { trackFixExpiry } from './recent-fix';
 import type { Services } from './services';
 import { trackSession } from './session-lifecycle';
 
@@ -21,6 +22,7 @@ export function startApp(services: Services): () => void {
     trackSignInState(),
     trackRevocations(services.secureStorage),
     trackPremiumAccess(),
+    trackFixExpiry(),
     trackReceiptDelivery(),
     trackStoreUpdates(services.billing),
     trackOfflineContent(services.files),

@@ -45,7 +45,9 @@ export function CollectionScreen({ collection }: { collection: CatalogCollection
   }
 
   function renderItem(itemInfo: ListRenderItemInfo<OutlineItem>) {
-    const { item } = itemInfo;
+    const { item, target } = itemInfo;
+    // A list that is laid out while another screen covers it can pin a header although it has not scrolled.
+    if (target === 'StickyHeader' && !isCollapsed) return null;
     if (item.type === 'chapter') {
       return (
         <ChapterHeader

@@ -6,6 +6,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { PlaceMatches } from '@/components/place/place-matches';
 import { LOCATION_FAILURE_KEYS } from '@/components/map/location-failure';
 import { Button } from '@/components/ui/button';
 import { Hint } from '@/components/ui/hint';
@@ -17,7 +18,6 @@ import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { createPlaceCenter, createPointCenter, type SearchCenter } from '@/lib/nearby-search';
 import type { LocationFailure } from '@/services/location';
 
-import { PlaceMatches } from './place-matches';
 import { PointMap } from './point-map';
 
 interface CenterPickerProps {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +23,12 @@ export function PassportScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('common.passport')}>
-        {areVisitsKnown && <IconButton icon={Share} label={t('share.title')} onPress={() => router.push('/share')} />}
+        {areVisitsKnown && (
+          <>
+            <IconButton icon={Plus} label={t('visit.addVisit')} onPress={() => router.push('/add-visit')} />
+            <IconButton icon={Share} label={t('share.title')} onPress={() => router.push('/share')} />
+          </>
+        )}
         <SettingsButton />
       </ScreenHeader>
       <StatusBanner />

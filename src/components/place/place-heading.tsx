@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
@@ -18,10 +18,18 @@ import { EvidenceLabels } from './evidence-labels';
 export function PlaceHeading({ place, story }: { place: CatalogPlace; story: StoryPosition | null }) {
   const { t } = useTranslation();
   const { formatText, formatCountry, formatDistance } = useFormatters();
+  const navigation = useNavigation();
   const fix = useLocation((state) => state.fix);
   const country = formatCountry(place.country);
   const location = place.locality ? `${formatText(place.locality)}, ${country}` : country;
   const distance = fix && t('place.distanceAway', { distance: formatDistance(computeDistanceKm(fix, place)) });
+
+  function openCollection(collectionId: string) {
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    const previousParams: { id?: string } | undefined = previousRoute?.params;
+    if (previousRoute?.name === 'collections/[id]/index' && previousParams?.id === collectionId) router.back();
+    else router.push(`/collections/${collectionId}`);
+  }
 
   return (
     <YStack gap={10} px={4} pt={4}>
@@ -30,7 +38,7 @@ export function PlaceHeading({ place, story }: { place: CatalogPlace; story: Sto
           // The target reaches 44 dp by overlapping the title below.
           <Touchable
             role="link"
-            onPress={() => router.dismissTo(`/collections/${story.collection.id}`)}
+            onPress={() => openCollection(story.collection.id)}
             style={{ paddingBottom: 26, marginBottom: -26, zIndex: 1 }}
           >
             <Text variant="metaStrong" color="$accent">

@@ -22,14 +22,14 @@ export function LockedLabel() {
   return <Label icon={Lock} color="muted" text={t('common.premium')} />;
 }
 
-/** The last lines of a place's row: its latest visit and its lock, or with neither its evidence labels. */
-export function PlaceStatus({ place }: { place: CatalogPlace }) {
+/** The last lines of a place's row: its latest visit, sync state and lock, or with none of them its evidence labels. */
+export function PlaceStatus({ place, isSavePending }: { place: CatalogPlace; isSavePending?: boolean }) {
   const { t } = useTranslation();
   const { formatVisitDate } = useFormatters();
   const isLocked = useIsLocked(place);
   const lastVisit = useTravel((travel) => travel.visitsByPlaceId.get(place.id)?.at(-1));
 
-  if (!lastVisit && !isLocked) return <EvidenceLabels place={place} />;
+  if (!lastVisit && !isLocked && !isSavePending) return <EvidenceLabels place={place} />;
   return (
     <>
       {lastVisit && (
@@ -39,7 +39,7 @@ export function PlaceStatus({ place }: { place: CatalogPlace }) {
           text={t('place.visitedOn', { date: formatVisitDate(lastVisit, 'short') })}
         />
       )}
-      {lastVisit?.isPending && <PendingLabel />}
+      {(isSavePending || lastVisit?.isPending) && <PendingLabel />}
       {isLocked && <LockedLabel />}
     </>
   );

@@ -7,7 +7,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { View, YStack } from 'tamagui';
 
 import { PlaceRow } from '@/components/place/place-row';
-import { PendingLabel, PlaceStatus } from '@/components/place/place-status';
+import { PlaceStatus } from '@/components/place/place-status';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -77,7 +77,7 @@ export function SavedRow({ place, fix }: { place: CatalogPlace; fix: Coordinates
                   {formatDistance(computeDistanceKm(fix, place))}
                 </Text>
               )}
-              {isPending ? <PendingLabel /> : <PlaceStatus place={place} />}
+              <PlaceStatus place={place} isSavePending={isPending} />
             </>
           }
           action={

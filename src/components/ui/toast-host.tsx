@@ -10,7 +10,8 @@ import { FLOATING_SHADOW, MIN_TOUCH_SIZE } from '@/tamagui.config';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const TOAST_DURATION_MS = 6000;
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 6000;
 /** Clears both the tab bar and a `BottomBar`. */
 const TOAST_BOTTOM_OFFSET = 88;
 
@@ -21,7 +22,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -40,7 +41,7 @@ export function ToastHost() {
       style={{ position: 'absolute', left: 12, right: 12, bottom: bottom + TOAST_BOTTOM_OFFSET }}
     >
       <XStack role="status" items="center" gap={16} px={16} rounded="$card" bg="$text" boxShadow={FLOATING_SHADOW}>
-        <Text color="$background" flex={1} py={14}>
+        <Text color="$background" flex={1} minW={0} py={14}>
           {message}
         </Text>
         {action && (

@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import History from 'lucide-react-native/icons/history';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
@@ -14,6 +16,7 @@ import { computeDistanceKm } from '@/lib/distance';
 import type { CatalogPlace } from '@/lib/types';
 import { findDateError } from '@/lib/visit-date';
 import {
+  findRecentPastVisit,
   hasDuplicateDate,
   toVisitFields,
   VERIFICATION_RADIUS_KM,
@@ -37,18 +40,30 @@ interface DateSectionProps {
 /** When the visit was, whether the location confirms it, and what is wrong with the date. */
 export function DateSection({ place, form: { base, values }, today, isSaving, onChange }: DateSectionProps) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatVisitDate } = useFormatters();
   const fix = useFreshFix();
   const visits = useTravel((travel) => travel.visitsByPlaceId.get(place.id)) ?? [];
+  const visitById = useTravel((travel) => travel.visitById);
+  const [pastVisit] = useState(() => findRecentPastVisit(visitById.values(), today, Date.now()));
   const fields = toVisitFields(values);
   const dateError = findDateError(fields.visitDate, today);
   const distanceKm = fix ? computeDistanceKm(fix, place) : Infinity;
-  const canVerify = distanceKm <= VERIFICATION_RADIUS_KM && values.datePrecision === 'day' && values.date === today;
+  const isToday = values.datePrecision === 'day' && values.date === today;
+  const canVerify = isToday && distanceKm <= VERIFICATION_RADIUS_KM;
 
   return (
     <YStack gap="$rowGap">
       <RowGroup>
         <DateField values={values} today={today} onChange={onChange} />
+        {pastVisit && isToday && !base && (
+          <Row
+            icon={History}
+            title={t('visit.sameAsLast')}
+            description={formatVisitDate(pastVisit)}
+            accessory={null}
+            onPress={() => onChange({ date: pastVisit.visitDate, datePrecision: pastVisit.datePrecision })}
+          />
+        )}
         {canVerify && (
           <Row
             icon={MapPinCheck}

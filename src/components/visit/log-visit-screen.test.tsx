@@ -141,3 +141,25 @@ test('says so when a link names an unknown visit', async () => {
 
   expect(screen.getByText('This visit is no longer here')).toBeVisible();
 });
+
+test('offers the date of a past visit that was just logged', async () => {
+  const pastDate = { visitDate: '2009-06-01', datePrecision: 'month' };
+  await openVisitForm({ visits: [buildVisit('koh-ker', { ...pastDate, createdAt: new Date().toISOString() })] });
+
+  await pressControl(/^Same date as the last visit/);
+  await pressControl('Save visit');
+
+  expect(listVisits()).toMatchObject([pastDate, { placeId: 'bayon', ...pastDate }]);
+});
+
+test('opens the form for a place found from Passport', async () => {
+  await renderApp('/passport', { user: buildUser() });
+  await pressControl('Add a visit');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'koh');
+  await advanceTime();
+
+  await pressControl(/^Koh Ker/);
+  await pressControl('Save visit');
+
+  expect(listVisits()).toMatchObject([{ placeId: 'koh-ker' }]);
+});

@@ -1,7 +1,7 @@
 export const downloads = {
   title: 'Downloads',
   notStarted: 'Download journey',
-  message: 'Every text and photo stays on this phone, so you can read without signal.',
+  message: 'Every text and photo stays on this phone, so you can read without signal. Maps still need it.',
   inProgress: 'Downloading',
   waiting: 'Waiting for signal',
   waitingMessage: 'The download continues by itself when you are back online.',

@@ -7,7 +7,6 @@ export const nearby = {
   pickerHint: 'Move the map to put the pin where you want to look.',
   searchPlace: 'Or search by name',
   searchHere: 'Search here',
-  backToMap: 'Back to the map',
   locating: 'Finding your location…',
   aroundYou: 'Around you',
   aroundPoint: 'Around your point',

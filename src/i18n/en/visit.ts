@@ -58,4 +58,9 @@ export const visit = {
   stampEarned: 'New stamp in your passport',
   chapterComplete: 'Chapter complete',
   collectionComplete: 'Journey complete',
+  sameAsLast: 'Same date as the last visit',
+  addVisit: 'Add a visit',
+  findPlace: 'Place, town or country',
+  findPlaceTitle: 'Where have you been?',
+  findPlaceMessage: 'Past trips count too, even if you only remember the year.',
 };

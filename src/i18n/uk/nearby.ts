@@ -10,7 +10,6 @@ export const nearby: UkrainianMessages<typeof english> = {
   pickerHint: 'Посуньте мапу так, щоб позначка стала там, де шукати.',
   searchPlace: 'Або знайти за назвою',
   searchHere: 'Шукати тут',
-  backToMap: 'Назад до мапи',
   locating: 'Визначаємо, де ви…',
   aroundYou: 'Навколо вас',
   aroundPoint: 'Навколо точки',

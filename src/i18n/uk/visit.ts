@@ -63,4 +63,9 @@ export const visit: UkrainianMessages<typeof english> = {
   stampEarned: 'Новий штамп у паспорті',
   chapterComplete: 'Розділ пройдено',
   collectionComplete: 'Подорож пройдено',
+  sameAsLast: 'Та сама дата, що й у попереднього',
+  addVisit: 'Додати візит',
+  findPlace: 'Місце, місто або країна',
+  findPlaceTitle: 'Де ви побували?',
+  findPlaceMessage: 'Давні поїздки теж рахуються, навіть якщо ви пам’ятаєте лише рік.',
 };

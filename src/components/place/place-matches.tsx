@@ -17,7 +17,7 @@ interface PlaceMatchesProps {
   onClear: () => void;
 }
 
-/** The catalog places that match `query`, as search centers that need no map tiles. */
+/** Lists the catalog places that match `query`, for the user to pick one. */
 export function PlaceMatches({ query, onPick, onClear }: PlaceMatchesProps) {
   const { t } = useTranslation();
   const { formatText, formatCountry } = useFormatters();
@@ -30,7 +30,7 @@ export function PlaceMatches({ query, onPick, onClear }: PlaceMatchesProps) {
       keyExtractor={({ id }) => id}
       ListEmptyComponent={
         <EmptyState scene={{ kind: 'mound', backdrop: 'desert', hue: 38 }} title={t('catalog.noMatchTitle', { query })}>
-          <Button variant="secondary" label={t('nearby.backToMap')} onPress={onClear} />
+          <Button variant="secondary" label={t('common.clearSearch')} onPress={onClear} />
         </EmptyState>
       }
       renderItem={({ item: place }) => (

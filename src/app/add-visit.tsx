@@ -1,0 +1,1 @@
+export { AddVisitScreen as default } from '@/components/visit/add-visit-screen';
