@@ -52,7 +52,9 @@ function setUpDevice() {
   launchApp();
   signIn();
   for (const photoKey of ALL_DATA.photoKeys) void services.files.writeText(getPhotoPath(user.id, photoKey), 'JPEG');
-  useAccount.getState().account.actions.createVisit('bayon', buildVisit('bayon', { note: 'queued', photoKey: 'queued' }));
+  useAccount
+    .getState()
+    .account.actions.createVisit('bayon', buildVisit('bayon', { note: 'queued', photoKey: 'queued' }));
 }
 
 /** Runs `action` with only `writeCount` writes succeeding, to any storage. Returns whether that cut it short. */

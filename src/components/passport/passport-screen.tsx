@@ -23,12 +23,8 @@ export function PassportScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('common.passport')}>
-        {areVisitsKnown && (
-          <>
-            <IconButton icon={Plus} label={t('visit.addVisit')} onPress={() => router.push('/add-visit')} />
-            <IconButton icon={Share} label={t('share.title')} onPress={() => router.push('/share')} />
-          </>
-        )}
+        {account && <IconButton icon={Plus} label={t('visit.addVisit')} onPress={() => router.push('/add-visit')} />}
+        {areVisitsKnown && <IconButton icon={Share} label={t('share.title')} onPress={() => router.push('/share')} />}
         <SettingsButton />
       </ScreenHeader>
       <StatusBanner />
