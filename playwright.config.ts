@@ -8,6 +8,7 @@ export default defineConfig<object, { imageDirectory: string }>({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL: APP_URL,

@@ -2,7 +2,6 @@
 // Usage: npx tsx scripts/render-contact-sheet.tsx [covers|kinds|crops|stamps]...
 import { chromium } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
-import which from 'which';
 import { parse } from 'yaml';
 
 import { getDrawing, KIND_DRAWINGS } from '@/lib/artwork/catalog';
@@ -13,6 +12,8 @@ import { createSeal } from '@/lib/artwork/stamp/seal';
 import { createStamp } from '@/lib/artwork/stamp/stamp';
 import { toSvgMarkup } from '@/lib/artwork/svg-markup';
 import type { Backdrop, PlaceKind } from '@/lib/types';
+
+import { findChromium } from './chromium';
 
 const FONT_PATH = 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 const BACKDROPS: Backdrop[] = ['hills', 'mountains', 'desert', 'forest', 'coast'];
@@ -130,7 +131,7 @@ const SHEETS = new Map([
 ]);
 
 async function renderSheets(sheetNames: string[]) {
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: { width: 1500, height: 600 } });
   for (const sheetName of sheetNames) {
     const createTiles = SHEETS.get(sheetName);

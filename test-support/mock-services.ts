@@ -1,7 +1,7 @@
 import { storelessBilling } from '@/services/device/billing';
 import type { FileStorage, Services } from '@/services/services';
 
-export function createMemoryFileStorage(): FileStorage {
+function createMemoryFileStorage(): FileStorage {
   const contents = new Map<string, string>();
   return {
     getUri: (path) => (contents.has(path) ? `file:///${path}` : null),

@@ -107,7 +107,14 @@ export class TestServer {
       env: { ...process.env, ...env },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
-    await waitOn({ resources: [`http-get://127.0.0.1:${port}/health`], interval: 100, window: 0, timeout: 240_000 });
+    const readiness = waitOn({
+      resources: [`http-get://127.0.0.1:${port}/health`],
+      interval: 100,
+      window: 0,
+      timeout: 240_000,
+    });
+    await Promise.race([readiness, once(child, 'exit')]);
+    if (child.exitCode !== null) throw new Error(`vikha-dev exited with code ${child.exitCode} before it was ready`);
     return child;
   }
 }

@@ -162,14 +162,20 @@ describe('deletion', () => {
   });
 });
 
-test('exports nothing when the user declines an archive without the unsynced changes', async () => {
-  const user = buildUser();
-  const { services } = await renderApp('/settings', { user, api: { 'GET /me': () => user } });
-  services.dialogs.requestConfirmation.mockResolvedValue(false);
-  await enqueueSave();
+test.each([
+  { isConfirmed: false, expectedDownloadCount: 0 },
+  { isConfirmed: true, expectedDownloadCount: 1 },
+])(
+  'asks before an export without unsynced changes, confirmed: $isConfirmed',
+  async ({ isConfirmed, expectedDownloadCount }) => {
+    const user = buildUser();
+    const { services } = await renderApp('/settings', { user, api: { 'GET /me': () => user } });
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+    await enqueueSave();
 
-  await pressButton(/^Export my data/);
+    await pressButton(/^Export my data/);
 
-  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
-  expect(services.files.downloadFile).not.toHaveBeenCalled();
-});
+    expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+    expect(services.files.downloadFile).toHaveBeenCalledTimes(expectedDownloadCount);
+  },
+);

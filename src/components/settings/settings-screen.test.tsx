@@ -33,10 +33,10 @@ test('offers a guest Sign-in instead of the account rows', async () => {
 });
 
 test.each([
-  ['Renews on 15 June 2999', { expiresAt: '2999-06-15T12:00:00Z' }],
-  ['Active until 15 June 2999', { expiresAt: '2999-06-15T12:00:00Z', willRenew: false }],
-  ['Update payment by 15 June 2999', { expiresAt: '2999-06-15T12:00:00Z', status: 'grace' }],
-  ['Premium ended on 15 June 2020', { expiresAt: '2020-06-15T12:00:00Z' }],
+  ['Renews on 15 June 2999', { expiresAt: '2999-06-15T12:00:00' }],
+  ['Active until 15 June 2999', { expiresAt: '2999-06-15T12:00:00', willRenew: false }],
+  ['Update payment by 15 June 2999', { expiresAt: '2999-06-15T12:00:00', status: 'grace' }],
+  ['Premium ended on 15 June 2020', { expiresAt: '2020-06-15T12:00:00' }],
 ])('describes the subscription as "%s"', async (expectedText, overrides) => {
   const entitlement = { ...buildSubscriber().entitlement, ...overrides };
 

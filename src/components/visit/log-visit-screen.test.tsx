@@ -152,6 +152,14 @@ test('offers the date of a past visit that was just logged', async () => {
   expect(listVisits()).toMatchObject([pastDate, { placeId: 'bayon', ...pastDate }]);
 });
 
+test('does not offer the date of a visit logged two hours ago', async () => {
+  await openVisitForm({
+    visits: [buildVisit('koh-ker', { createdAt: new Date(Date.now() - 2 * 60 * 60_000).toISOString() })],
+  });
+
+  expect(screen.queryByText('Same date as the last visit')).toBeNull();
+});
+
 test('opens the form for a place found from Passport', async () => {
   await renderApp('/passport', { user: buildUser() });
   await pressControl('Add a visit');
