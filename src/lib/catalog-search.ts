@@ -7,6 +7,15 @@ export interface CatalogSearchIndex {
   places: SearchEntry<CatalogPlace>[];
 }
 
+/** A town or country finds a collection when at least this many of its places are there. */
+const MIN_LOCATION_PLACE_COUNT = 3;
+
+function listFrequentTerms<Term>(terms: Term[]): Term[] {
+  const countByTerm = new Map<Term, number>();
+  for (const term of terms) countByTerm.set(term, (countByTerm.get(term) ?? 0) + 1);
+  return [...countByTerm].filter(([, count]) => count >= MIN_LOCATION_PLACE_COUNT).map(([term]) => term);
+}
+
 function listTranslations(text: LocalizedText | null) {
   return [text?.en, text?.uk];
 }
@@ -27,7 +36,7 @@ export function buildCatalogSearchIndex(
       createSearchEntry(collection, listTranslations(collection.title), [
         collection.id,
         ...listTranslations(collection.region),
-        ...new Set(findPlaces(catalog, listPlaceIds(collection)).flatMap(listLocationTerms)),
+        ...listFrequentTerms(findPlaces(catalog, listPlaceIds(collection)).flatMap(listLocationTerms)),
       ]),
     ),
     places: catalog.activePlaces.map((place) =>

@@ -14,20 +14,22 @@ interface PictureRowProps {
   title: LocalizedText;
   meta: string;
   /** The lines under `meta`. */
-  status: ReactNode;
+  status?: ReactNode;
   /** A round button for the trailing edge. */
   action?: ReactNode;
+  /** A row that picks its subject instead of opening it is a button. */
+  role?: 'link' | 'button';
   onPress: () => void;
 }
 
-/** A link to a place or a collection, with its picture flush left. */
-export function PictureRow({ picture, title, meta, status, action, onPress }: PictureRowProps) {
+/** A place or a collection, with its picture flush left. */
+export function PictureRow({ picture, title, meta, status, action, role = 'link', onPress }: PictureRowProps) {
   const { width, fontScale } = useWindowDimensions();
   const pictureWidth = width / fontScale < 360 ? 80 : 112;
 
   return (
     <Card flexDirection="row" items="center">
-      <Touchable role="link" onPress={onPress} style={{ flex: 1, flexDirection: 'row' }}>
+      <Touchable role={role} onPress={onPress} style={{ flex: 1, flexDirection: 'row' }}>
         <View width={pictureWidth} minH={92}>
           {picture}
         </View>

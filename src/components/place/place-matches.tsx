@@ -1,10 +1,10 @@
-import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
+import { View } from 'tamagui';
 
+import { PictureRow } from '@/components/content/picture-row';
+import { PlacePicture } from '@/components/content/place-picture';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Row } from '@/components/ui/row-group';
 import { ScreenList } from '@/components/ui/screen-list';
 import { useCatalogSearch } from '@/hooks/use-catalog-search';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -34,14 +34,15 @@ export function PlaceMatches({ query, onPick, onClear }: PlaceMatchesProps) {
         </EmptyState>
       }
       renderItem={({ item: place }) => (
-        <Card mx="$cardMargin" mb="$rowGap">
-          <Row
-            icon={Landmark}
-            title={formatText(place.title)}
-            description={joinMeta(place.locality && formatText(place.locality), formatCountry(place.country))}
+        <View px="$cardMargin" pb="$rowGap">
+          <PictureRow
+            role="button"
+            picture={<PlacePicture place={place} />}
+            title={place.title}
+            meta={joinMeta(place.locality && formatText(place.locality), formatCountry(place.country))}
             onPress={() => onPick(place)}
           />
-        </Card>
+        </View>
       )}
     />
   );

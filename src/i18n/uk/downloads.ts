@@ -4,7 +4,7 @@ import type { UkrainianMessages } from '../ukrainian-messages';
 export const downloads: UkrainianMessages<typeof english> = {
   title: 'Завантаження',
   notStarted: 'Завантажити подорож',
-  message: 'Усі тексти й фото залишаться на телефоні, тож читати можна без зв’язку. Мапам він усе ж потрібен.',
+  message: 'Усі тексти й фото залишаться на телефоні, тож читати можна без зв’язку. Мапа працює лише онлайн.',
   inProgress: 'Завантажується',
   waiting: 'Чекаємо на зв’язок',
   waitingMessage: 'Завантаження продовжиться, щойно з’явиться зв’язок.',

@@ -63,7 +63,7 @@ export const visit: UkrainianMessages<typeof english> = {
   stampEarned: 'Новий штамп у паспорті',
   chapterComplete: 'Розділ пройдено',
   collectionComplete: 'Подорож пройдено',
-  sameAsLast: 'Та сама дата, що й у попереднього',
+  sameAsLast: 'Дата попереднього візиту',
   addVisit: 'Додати візит',
   findPlace: 'Місце, місто або країна',
   findPlaceTitle: 'Де ви побували?',
