@@ -4,7 +4,7 @@ const ESM_PACKAGE_PREFIXES = [
   '@shopify',
   '@?expo',
   '@?react-native',
-  '@?tamagui',
+  '@tamagui',
   'jest-expo',
   'kdbush',
   'lucide',

@@ -1,5 +1,5 @@
+import { createFont, createTamagui, createTokens } from '@tamagui/core';
 import { shorthands } from '@tamagui/shorthands/v4';
-import { createFont, createTamagui, createTokens } from 'tamagui';
 
 const light = {
   background: '#F7F7F7',
@@ -79,6 +79,6 @@ export const tamaguiConfig = createTamagui({
 
 type AppConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   interface TamaguiCustomConfig extends AppConfig {}
 }

@@ -1,8 +1,8 @@
+import { View } from '@tamagui/core';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { View } from 'tamagui';
 
 import { Touchable } from '@/components/ui/touchable';
 

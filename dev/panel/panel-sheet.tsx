@@ -1,9 +1,9 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { Linking } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { ErrorHint } from '@/components/ui/hint';
 import { IconButton } from '@/components/ui/icon-button';

@@ -1,4 +1,4 @@
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 import { Button } from '@/components/ui/button';
 import { Row, RowGroup } from '@/components/ui/row-group';

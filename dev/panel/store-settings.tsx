@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { View } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Row, RowGroup } from '@/components/ui/row-group';

@@ -1,4 +1,6 @@
 import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
+import { TamaguiProvider } from '@tamagui/core';
+import { PortalProvider } from '@tamagui/portal';
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -6,7 +8,6 @@ import { useEffect, useLayoutEffect, useSyncExternalStore, type ReactNode } from
 import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { TamaguiProvider } from 'tamagui';
 
 import { CatalogContext } from '@/hooks/use-catalog';
 import { ServicesContext } from '@/hooks/use-services';
@@ -61,7 +62,9 @@ export function AppProviders({ services, children }: { services: Services; child
           <KeyboardProvider>
             <PreferencesProvider>
               <CatalogProvider>
-                <TrueSheetProvider>{children}</TrueSheetProvider>
+                <PortalProvider shouldAddRootHost>
+                  <TrueSheetProvider>{children}</TrueSheetProvider>
+                </PortalProvider>
               </CatalogProvider>
             </PreferencesProvider>
           </KeyboardProvider>

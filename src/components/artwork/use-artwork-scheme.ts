@@ -1,4 +1,4 @@
-import { useThemeName } from 'tamagui';
+import { useThemeName } from '@tamagui/core';
 
 import type { ColorScheme } from '@/lib/artwork/graphic';
 

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { SettingsButton } from '@/components/navigation/settings-button';
 import { StatusBanner } from '@/components/status/status-banner';

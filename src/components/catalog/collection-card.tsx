@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { VisitedRing } from '@/components/collection/visited-ring';
 import { CollectionCover } from '@/components/content/collection-cover';

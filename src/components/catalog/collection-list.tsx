@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenList } from '@/components/ui/screen-list';

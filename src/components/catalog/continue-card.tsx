@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { VisitedRing } from '@/components/collection/visited-ring';
 import { ContentText } from '@/components/content/content-text';

@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { Icon } from '@/components/ui/icon';

@@ -1,10 +1,11 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { CollectionCover } from '@/components/content/collection-cover';
 import { ContentText } from '@/components/content/content-text';

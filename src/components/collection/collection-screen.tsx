@@ -1,7 +1,8 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { DownloadButton } from '@/components/downloads/download-button';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { StyleSheet } from 'react-native';
-import { View } from 'tamagui';
 
 import { Illustration } from '@/components/artwork/illustration';
 import { useCatalog } from '@/hooks/use-catalog';

@@ -1,6 +1,6 @@
+import { Text as InlineText } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Text as InlineText } from 'tamagui';
 
 import { Text, type TextProps } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-formatters';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';

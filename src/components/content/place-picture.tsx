@@ -1,8 +1,8 @@
+import { View } from '@tamagui/core';
 import { BlurTargetView, BlurView } from 'expo-blur';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type View as NativeView } from 'react-native';
-import { View } from 'tamagui';
 
 import { Illustration } from '@/components/artwork/illustration';
 import { Icon } from '@/components/ui/icon';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';

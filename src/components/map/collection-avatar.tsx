@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import Globe from 'lucide-react-native/icons/globe';
-import { View } from 'tamagui';
 
 import { CollectionCover } from '@/components/content/collection-cover';
 import { Icon } from '@/components/ui/icon';

@@ -1,3 +1,4 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
@@ -5,7 +6,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { Icon } from '@/components/ui/icon';

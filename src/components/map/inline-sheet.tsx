@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useEffect, type ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { View, YStack } from 'tamagui';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useHardwareBack } from '@/hooks/use-hardware-back';

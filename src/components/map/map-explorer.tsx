@@ -1,3 +1,5 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Layers from 'lucide-react-native/icons/layers';
@@ -5,7 +7,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, YStack } from 'tamagui';
 
 import { StatusBanner } from '@/components/status/status-banner';
 import { IconButton } from '@/components/ui/icon-button';

@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 
 import { PlaceRow } from '@/components/place/place-row';
 import { ScreenList } from '@/components/ui/screen-list';

@@ -1,8 +1,8 @@
+import { XStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { navigateBack, NAVIGATION_BAR_HEIGHT } from '@/components/ui/navigation-bar';

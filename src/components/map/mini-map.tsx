@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Label } from '@/components/ui/label';

@@ -1,9 +1,10 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { PlacePicture } from '@/components/content/place-picture';

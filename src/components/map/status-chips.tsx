@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';

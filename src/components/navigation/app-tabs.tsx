@@ -1,3 +1,5 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -9,7 +11,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

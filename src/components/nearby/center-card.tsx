@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

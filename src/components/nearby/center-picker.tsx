@@ -1,10 +1,10 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import Hand from 'lucide-react-native/icons/hand';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Settings from 'lucide-react-native/icons/settings';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { PlaceMatches } from '@/components/place/place-matches';
 import { LOCATION_FAILURE_KEYS } from '@/components/map/location-failure';

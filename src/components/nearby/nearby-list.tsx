@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { DistanceRow } from '@/components/place/distance-row';
 import { Card } from '@/components/ui/card';

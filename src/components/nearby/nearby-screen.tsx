@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { CatalogGate } from '@/components/catalog/catalog-gate';
 import { StatusBanner } from '@/components/status/status-banner';

@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { View, XStack } from 'tamagui';
 
 import { ClusteredMap } from '@/components/map/clustered-map';
 import { useMapCamera } from '@/components/map/use-map-camera';

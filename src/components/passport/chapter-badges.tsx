@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { ProgressRing } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';

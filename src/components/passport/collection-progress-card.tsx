@@ -1,9 +1,10 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { VisitedRing } from '@/components/collection/visited-ring';
 import { CollectionCover } from '@/components/content/collection-cover';

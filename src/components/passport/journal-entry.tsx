@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { PlacePicture } from '@/components/content/place-picture';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { BrowseButton } from '@/components/navigation/browse-button';
 import { Button } from '@/components/ui/button';

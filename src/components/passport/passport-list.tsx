@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

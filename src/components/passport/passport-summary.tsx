@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import type { StampCell, StampPage } from '@/lib/passport/stamp-pages';

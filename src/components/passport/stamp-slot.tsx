@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { openPlace } from '@/components/place/open-place';
 import { LabelledArtwork } from '@/components/visit/labelled-artwork';

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

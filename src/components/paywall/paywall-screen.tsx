@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, YStack } from 'tamagui';
 
 import { useCollapsingBar } from '@/components/ui/collapsing-bar';
 import { NavigationBar } from '@/components/ui/navigation-bar';

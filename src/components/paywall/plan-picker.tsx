@@ -1,7 +1,8 @@
+import { styled } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { styled, XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

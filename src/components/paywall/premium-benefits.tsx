@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { CollectionCover } from '@/components/content/collection-cover';
 import { ContentText } from '@/components/content/content-text';

@@ -1,9 +1,10 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { View, YStack } from 'tamagui';
 
 import { Seal } from '@/components/artwork/seal';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,5 @@
-import { View, XStack } from 'tamagui';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 
 import { Illustration } from '@/components/artwork/illustration';
 import { CollectionCover } from '@/components/content/collection-cover';

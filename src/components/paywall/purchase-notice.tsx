@@ -1,9 +1,9 @@
+import { YStack } from '@tamagui/stacks';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

@@ -1,3 +1,5 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Compass from 'lucide-react-native/icons/compass';
@@ -5,7 +7,6 @@ import Gift from 'lucide-react-native/icons/gift';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Label } from '@/components/ui/label';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { StatusBanner } from '@/components/status/status-banner';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useCatalog } from '@/hooks/use-catalog';

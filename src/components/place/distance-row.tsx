@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Label } from '@/components/ui/label';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Hammer from 'lucide-react-native/icons/hammer';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Label } from '@/components/ui/label';
 import type { CatalogPlace } from '@/lib/types';

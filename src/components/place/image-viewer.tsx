@@ -1,3 +1,5 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
@@ -7,7 +9,6 @@ import { Modal, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
-import { View, XStack } from 'tamagui';
 
 import { ImageCredit } from '@/components/content/image-credit';
 import { IconButton } from '@/components/ui/icon-button';

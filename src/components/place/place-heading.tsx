@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { Text } from '@/components/ui/text';

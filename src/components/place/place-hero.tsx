@@ -1,8 +1,8 @@
+import { View } from '@tamagui/core';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { View } from 'tamagui';
 
 import { ContentPhoto } from '@/components/content/content-photo';
 import { ImageCredit } from '@/components/content/image-credit';

@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { TextPlaceholder } from '@/components/content/text-placeholder';
 import { MiniMap } from '@/components/map/mini-map';

@@ -1,10 +1,10 @@
+import { XStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Eye from 'lucide-react-native/icons/eye';
 import Hammer from 'lucide-react-native/icons/hammer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { Card } from '@/components/ui/card';

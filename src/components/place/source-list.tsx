@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { openBrowserAsync } from 'expo-web-browser';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { RowGroup } from '@/components/ui/row-group';

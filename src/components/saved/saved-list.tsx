@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { ContentText } from '@/components/content/content-text';
 import { Hint } from '@/components/ui/hint';

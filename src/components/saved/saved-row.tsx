@@ -1,10 +1,11 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { selectionAsync } from 'expo-haptics';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import { useLayoutEffect, useRef, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { View, YStack } from 'tamagui';
 
 import { PlaceRow } from '@/components/place/place-row';
 import { PlaceStatus } from '@/components/place/place-status';

@@ -1,9 +1,9 @@
+import { YStack } from '@tamagui/stacks';
 import Constants from 'expo-constants';
 import { openBrowserAsync } from 'expo-web-browser';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Hammer from 'lucide-react-native/icons/hammer';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { AppMark } from '@/components/artwork/app-mark';
 import { Card } from '@/components/ui/card';

@@ -1,3 +1,4 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
@@ -7,7 +8,6 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { ManageSubscriptionRow } from '@/components/paywall/manage-subscription-row';
 import { Button } from '@/components/ui/button';

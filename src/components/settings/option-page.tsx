@@ -1,8 +1,8 @@
+import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { NavigationBar } from '@/components/ui/navigation-bar';

@@ -1,4 +1,5 @@
-import { View, YStack } from 'tamagui';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 
 import { CollectionCover } from '@/components/content/collection-cover';
 import { ContentText } from '@/components/content/content-text';

@@ -1,10 +1,10 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ErrorHint } from '@/components/ui/hint';

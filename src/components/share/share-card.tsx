@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { View as NativeView } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { View, XStack, YStack } from 'tamagui';
 
 import { AppMark } from '@/components/artwork/app-mark';
 import { Illustration } from '@/components/artwork/illustration';

@@ -1,3 +1,4 @@
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
@@ -5,7 +6,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View as NativeView, useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
 
 import { CatalogGate } from '@/components/catalog/catalog-gate';
 import { Button } from '@/components/ui/button';

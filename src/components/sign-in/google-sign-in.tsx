@@ -1,8 +1,9 @@
+import { styled, View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
-import { styled, View, XStack, YStack } from 'tamagui';
 
 import { ErrorHint, Hint } from '@/components/ui/hint';
 import { Text } from '@/components/ui/text';

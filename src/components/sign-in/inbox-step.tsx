@@ -1,9 +1,10 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/store/use-session';

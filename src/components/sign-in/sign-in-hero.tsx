@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
 
 import { Illustration } from '@/components/artwork/illustration';
 import { Stamp } from '@/components/artwork/stamp';

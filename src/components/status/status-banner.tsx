@@ -1,9 +1,9 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { CatalogGate } from '@/components/catalog/catalog-gate';
 import { Button } from '@/components/ui/button';

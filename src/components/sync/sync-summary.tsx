@@ -1,3 +1,5 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -5,7 +7,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

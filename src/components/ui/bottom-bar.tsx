@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack } from 'tamagui';
 
 /** The row of main actions fixed to the bottom of a screen. */
 export function BottomBar({ children }: { children: ReactNode }) {

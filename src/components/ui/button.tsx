@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 

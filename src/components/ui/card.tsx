@@ -1,3 +1,4 @@
-import { styled, YStack } from 'tamagui';
+import { styled } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 
 export const Card = styled(YStack, { bg: '$surface', rounded: '$card', overflow: 'hidden' });

@@ -1,3 +1,5 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -5,7 +7,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 import { MIN_TOUCH_SIZE } from '@/tamagui.config';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { ActivityIndicator } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 import { MIN_TOUCH_SIZE } from '@/tamagui.config';

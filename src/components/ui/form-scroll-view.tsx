@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { YStack } from 'tamagui';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View, XStack } from 'tamagui';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ColorName } from '@/tamagui.config';

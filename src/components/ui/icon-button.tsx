@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
 
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, type ColorName } from '@/tamagui.config';
 

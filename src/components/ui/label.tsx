@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
-import { XStack } from 'tamagui';
 
 import type { ColorName } from '@/tamagui.config';
 

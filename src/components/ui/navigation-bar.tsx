@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { MIN_TOUCH_SIZE } from '@/tamagui.config';
 

@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 
 /** Decorative: the text beside it states the numbers. `fraction` is from 0 to 1. */
 export function ProgressBar({ fraction }: { fraction: number }) {

@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import type { ColorName } from '@/tamagui.config';
 

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 

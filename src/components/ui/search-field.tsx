@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { ScrollView } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { MIN_TOUCH_SIZE } from '@/tamagui.config';
 

@@ -1,7 +1,8 @@
+import { styled, View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { styled, View, YStack } from 'tamagui';
 
 export const SkeletonBlock = styled(View, { bg: '$surfaceVariant', rounded: '$label' });
 

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ComponentProps } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { ErrorHint } from './hint';
 import { Text } from './text';

@@ -1,4 +1,4 @@
-import { styled, Text as TamaguiText, type GetProps } from 'tamagui';
+import { styled, Text as TamaguiText, type GetProps } from '@tamagui/core';
 
 export const Text = styled(TamaguiText, {
   color: '$text',

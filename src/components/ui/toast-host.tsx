@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { useEffect } from 'react';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack } from 'tamagui';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { hideToast, useToast } from '@/store/use-toast';

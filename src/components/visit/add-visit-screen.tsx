@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { CatalogGate } from '@/components/catalog/catalog-gate';
 import { PlaceMatches } from '@/components/place/place-matches';

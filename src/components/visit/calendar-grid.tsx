@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';

@@ -1,10 +1,11 @@
+import { Portal } from '@tamagui/portal';
+import { YStack } from '@tamagui/stacks';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Portal, YStack } from 'tamagui';
 
 import { Seal } from '@/components/artwork/seal';
 import { NAVIGATION_BAR_HEIGHT } from '@/components/ui/navigation-bar';

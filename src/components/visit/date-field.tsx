@@ -1,9 +1,9 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import dayjs from 'dayjs';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Segments } from '@/components/ui/segments';

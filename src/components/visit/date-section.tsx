@@ -1,10 +1,10 @@
+import { YStack } from '@tamagui/stacks';
 import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/history';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { ErrorHint } from '@/components/ui/hint';
 import { Icon } from '@/components/ui/icon';

@@ -1,3 +1,4 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { Image, type ImageLoadEventData } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
@@ -6,7 +7,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,4 +1,5 @@
-import { View, YStack } from 'tamagui';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 
 import { ContentText } from '@/components/content/content-text';
 import { PlacePicture } from '@/components/content/place-picture';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;

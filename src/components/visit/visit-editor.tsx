@@ -1,3 +1,4 @@
+import { YStack } from '@tamagui/stacks';
 import { router, useNavigation } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -7,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { getPlaceHref } from '@/components/place/open-place';
 import { BottomBar } from '@/components/ui/bottom-bar';

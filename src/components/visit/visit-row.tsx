@@ -1,9 +1,9 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { PendingLabel } from '@/components/place/place-status';
 import { Icon } from '@/components/ui/icon';
