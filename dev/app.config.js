@@ -5,5 +5,5 @@ const config = createAppConfig({ isDevelopment: true });
 module.exports = {
   ...config,
   platforms: [...config.platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
 };
