@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Stamp from 'lucide-react-native/icons/stamp';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { openVisitForm } from '@/components/visit/open-visit-form';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenSignIn } from '@/hooks/use-open-sign-in';
 import { useIsSignedIn } from '@/hooks/use-travel';
@@ -26,8 +26,8 @@ export function PlaceActions({ place }: { place: CatalogPlace }) {
     void Linking.openURL(mapsAppUrl).catch(() => Linking.openURL(buildWebDirectionsUrl(place)));
   }
 
-  function openVisitForm() {
-    if (isSignedIn) router.push(`/log-visit?placeId=${place.id}`);
+  function handleLogVisit() {
+    if (isSignedIn) openVisitForm({ placeId: place.id });
     else openSignIn({ kind: 'logVisit', placeId: place.id });
   }
 
@@ -35,7 +35,7 @@ export function PlaceActions({ place }: { place: CatalogPlace }) {
     <BottomBar>
       <SaveButton place={place} variant="secondary" />
       <IconButton icon={Navigation} variant="secondary" label={t('place.directions')} onPress={openDirections} />
-      <Button isWide icon={Stamp} label={t('place.logVisit')} onPress={openVisitForm} />
+      <Button isWide icon={Stamp} label={t('place.logVisit')} onPress={handleLogVisit} />
     </BottomBar>
   );
 }

@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { openVisitForm } from '@/components/visit/open-visit-form';
 import { navigateBack } from '@/components/ui/navigation-bar';
 import { i18n } from '@/i18n/i18n';
 import { useAccount, type Account } from '@/store/use-account';
@@ -17,7 +18,7 @@ function completeIntent(account: Account): void {
   // The Paywall completes and clears these two itself, in `usePurchaseIntent`.
   if (action?.kind === 'subscribe' || action?.kind === 'restore') return;
   setSignInIntent(null);
-  if (action?.kind === 'logVisit') return router.push(`/log-visit?placeId=${action.placeId}`);
+  if (action?.kind === 'logVisit') return openVisitForm({ placeId: action.placeId });
   if (action?.kind === 'save') account.actions.setSaved(action.placeId, true);
 
   const email = useSession.getState().user?.email;
